@@ -1,0 +1,35 @@
+import auroraFeeds from "./auroraFeeds.js";
+import cometFeeds from "./cometFeeds.js";
+import satelliteFeeds from "./satelliteFeeds.js";
+import solarFeeds from "./solarFeeds.js";
+import verdictFeeds from "./verdictFeeds.js";
+
+/**
+ * Every feed, by key. An entry has:
+ *
+ * - `title`, `provider` (a key of PROVIDERS) and `refreshMs`, its cadence.
+ * - `path(params, { now, cached })`: its address, without the origin.
+ * - `read(text)`: its reader, giving `{ data, dropped }` or throwing.
+ * - `variant(params)`, if it is cached once per place or group.
+ * - `merge(cached, data, now)`, if a reply tops up the cached data.
+ * - `dataTime(data)` and `frozenMs`: it is stale once its own times are that old.
+ * - `retryGapMs`, if it must be asked less often than its provider allows.
+ * - `bulky`, if its data is too large to keep in the app's state.
+ */
+export const FEEDS = {
+    ...verdictFeeds,
+    ...auroraFeeds,
+    ...solarFeeds,
+    ...satelliteFeeds,
+    ...cometFeeds
+};
+
+/** Reads a feed's body into `{ data, dropped }`. Throws when the body is unusable. */
+export const readFeed = (key, text) => {
+    if (!Object.hasOwn(FEEDS, key)) throw new Error(`There is no feed called "${key}"`);
+    return FEEDS[key].read(text);
+};
+
+/** The key under which a feed is cached, such as "kpMinute" or "clouds:64.8,-147.7". */
+export const feedId = (key, params) =>
+    FEEDS[key].variant ? `${key}:${FEEDS[key].variant(params)}` : key;

@@ -1,0 +1,85 @@
+export default {
+    score: {
+        title: "Verdict and score",
+        body: "A score out of 100 for the best hour of the night. Aurora can add 40 points, clear sky 35, the Moon's absence 15 and darkness 10. From 70 it is Great, from 50 Good, from 30 Possible and from 10 Poor.",
+        tonight:
+            "The score mostly rates the sky, so a clear night with no aurora can be Good. Read the headline under it before you drive."
+    },
+    "best-window": {
+        title: "Best window",
+        body: "The run of hours around the best one that score within 5 points of it.",
+        tonight:
+            "Be there for as much of it as you can. Aurora comes in bursts of 10 to 30 minutes that nobody can time."
+    },
+    provisional: {
+        title: "Provisional",
+        body: "A verdict made with some data missing. An hour with no cloud forecast counts as half covered, and one with no aurora data gets no aurora points.",
+        tonight: "Get a connection and pull down to refresh before you set out."
+    },
+    kp: {
+        title: "Kp",
+        body: "How disturbed the Earth's magnetic field is, from 0 to 9, averaged around the world over three hours. The higher it goes, the further the aurora spreads from the poles.",
+        tonight:
+            "Tromsø and Fairbanks need about 1 or 2. Scotland and Tasmania need about 5, and central Europe 7 or more. Forecasts of Kp are often a step or two out."
+    },
+    "g-scale": {
+        title: "Geomagnetic storm (G1 to G5)",
+        body: "NOAA's five levels of magnetic storm. G1 is about Kp 5, G2 Kp 6, G3 Kp 7, G4 Kp 8 and G5 Kp 9.",
+        tonight:
+            "Each level brings the aurora about two degrees of latitude closer to the equator."
+    },
+    oval: {
+        title: "Aurora oval",
+        body: "The ring around each magnetic pole where aurora is overhead. It is widest around midnight and grows in a storm.",
+        tonight:
+            "Inside it, aurora can be anywhere in the sky. Up to 4° outside, expect a low glow toward the pole. From 4° to 8° only a camera may catch it. These steps are our judgement, checked against people's reports."
+    },
+    ovation: {
+        title: "OVATION",
+        body: "NOAA's model of where the aurora will be in the next 30 to 100 minutes, worked out from the solar wind on its way to us.",
+        tonight:
+            "It guides the next few hours of the verdict. Later hours rest on the Kp forecast. It knows nothing of cloud or daylight."
+    },
+    "aurora-odds": {
+        title: "Aurora odds",
+        body: "How strong the aurora should be at or near you, from 0 to 100%, on the scale of NOAA's OVATION map. It ignores cloud.",
+        tonight:
+            "Use it to compare hours and places, not as a promise. Under the oval, 20% is an ordinary night and 50% a strong one."
+    },
+    look: {
+        title: "Where to look",
+        body: "The side of the sky on which the aurora oval lies, and how high its rays should reach. A fist at arm's length covers about 10°.",
+        tonight:
+            "Find an open horizon on that side with no town in it, and give your eyes 20 minutes. A phone camera picks up a faint glow before you do."
+    },
+    cloud: {
+        title: "Cloud cover",
+        body: "The share of the sky that a weather model expects to be covered. Low cloud and fog hide everything, while thin high cloud only dims it.",
+        tonight:
+            "Under 30% is good. From 85% you are unlikely to see anything. Save a few places and compare them, as cloud can differ within an hour's drive."
+    },
+    "moon-phase": {
+        title: "Moon phase",
+        body: "How much of the Moon's face is lit, from 0% at new Moon to 100% at full. Waxing means growing, and waning means shrinking.",
+        tonight:
+            "A bright Moon washes out faint aurora, meteors and comets while it is up. Strong aurora shows through it."
+    },
+    "dark-window": {
+        title: "Dark window",
+        body: "The part of the night with the Sun at least 12° below the horizon. Far from the equator there is none for weeks around midsummer.",
+        tonight:
+            "Only these hours are scored. Outside them the sky is too bright for most aurora."
+    },
+    twilight: {
+        title: "Twilight",
+        body: "The glow after sunset and before sunrise. It is civil until the Sun is 6° down, nautical until 12° and astronomical until 18°. After that the sky is fully dark.",
+        tonight:
+            "Bright planets show in civil twilight and satellites in nautical. Wait for full darkness for faint aurora and the Milky Way."
+    },
+    bortle: {
+        title: "Bortle class",
+        body: "A scale of light pollution from 1, a wilderness sky, to 9, a city centre. Our estimate comes from the size and distance of towns, and is usually within one class.",
+        tonight:
+            "At 4 or less you can see faint aurora. At 7 or more, drive out of town. If you know your spot's class, enter it in Locations."
+    }
+};

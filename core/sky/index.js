@@ -1,0 +1,11 @@
+export { nextDarkNight } from "./darkness.js";
+export {
+    PLANETS,
+    SUN_LEVELS,
+    moonPhaseName,
+    nightAt,
+    nightSky,
+    nightStart,
+    tonightAt
+} from "./night.js";
+export { overlapSpans, spanTotal } from "./spans.js";

@@ -1,0 +1,7 @@
+export { auroraTier } from "./aurora.js";
+export { auroraFromKp } from "./kpCurve.js";
+export { KP_PERIOD_MS, kpNow, kpPeriods, stormLevel } from "./kpTimeline.js";
+export { magneticCoordinates, magneticLatitude, magneticLocalTime } from "./magnetic.js";
+export { TERM_MAXIMA, scoreLabel } from "./score.js";
+export { comingNights, tonightVerdict } from "./verdict.js";
+export { formatKp } from "./words.js";
