@@ -1,0 +1,71 @@
+const { version } = require("./package.json");
+
+const NIGHT = "#060a12";
+
+const address = (url = "") => url.trim().replace(/\/+$/, "");
+
+module.exports = {
+    name: "Aurora Space Weather",
+    slug: "aurora-space-weather",
+    scheme: "aurora",
+    version,
+    orientation: "portrait",
+    userInterfaceStyle: "dark",
+    backgroundColor: NIGHT,
+    icon: "./assets/icon.png",
+    ios: {
+        bundleIdentifier: "app.auroraspaceweather",
+        supportsTablet: false,
+        infoPlist: { ITSAppUsesNonExemptEncryption: false }
+    },
+    android: {
+        package: "app.auroraspaceweather",
+        adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: NIGHT },
+        googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+        // Libraries ask for these; a position good to a kilometre or two is enough
+        blockedPermissions: [
+            "android.permission.ACCESS_FINE_LOCATION",
+            "android.permission.READ_EXTERNAL_STORAGE",
+            "android.permission.SYSTEM_ALERT_WINDOW",
+            "android.permission.WRITE_EXTERNAL_STORAGE"
+        ]
+    },
+    web: { bundler: "metro", output: "single", favicon: "./assets/icon.png" },
+    updates: { enabled: false },
+    plugins: [
+        ["expo-router", { sitemap: false }],
+        "expo-font",
+        "expo-sqlite",
+        "expo-background-fetch",
+        ["expo-notifications", { icon: "./assets/notification.png", color: "#5fe3a8" }],
+        [
+            "expo-splash-screen",
+            { image: "./assets/mark.png", imageWidth: 200, backgroundColor: NIGHT }
+        ],
+        [
+            "expo-location",
+            {
+                locationWhenInUsePermission:
+                    "Your position is used to work out tonight's sky where you are.",
+                locationAlwaysAndWhenInUsePermission: false,
+                locationAlwaysPermission: false,
+                motionUsagePermission: false
+            }
+        ],
+        [
+            "react-native-maps",
+            {
+                androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+                iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY
+            }
+        ]
+    ],
+    extra: {
+        BACKEND_URL: address(process.env.BACKEND_URL),
+        FEEDS_URL: address(process.env.FEEDS_URL),
+        MAPS_KEY_BUILT_IN: {
+            android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+            ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY)
+        }
+    }
+};

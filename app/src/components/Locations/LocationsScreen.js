@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import { useSelector } from "react-redux";
+
+import ActionButton from "@/components/Common/ActionButton";
+import CloudCredit from "@/components/Common/CloudCredit";
+import Placeholder from "@/components/Common/Placeholder";
+import Screen from "@/components/Common/Screen";
+import useFeeds from "@/hooks/useFeeds";
+import { verdictFeeds } from "@/state/selectors/verdictSelectors";
+
+import LocationCard from "./LocationCard";
+
+const renderPlace = ({ item }) => <LocationCard place={item} />;
+
+const LocationsScreen = () => {
+    const places = useSelector((state) => state.locations);
+    const feeds = useFeeds(verdictFeeds(places));
+
+    return (
+        <Screen
+            title="Locations"
+            feeds={feeds}
+            testID="locations"
+            list={{
+                data: places,
+                renderItem: renderPlace,
+                initialNumToRender: 6,
+                maxToRenderPerBatch: 3,
+                ListFooterComponent: places.length > 0 && <CloudCredit />
+            }}
+        >
+            <ActionButton icon="plus" onPress={() => router.push("/locations/new")}>
+                Add a location
+            </ActionButton>
+            {places.length < 2 && (
+                <Placeholder>
+                    Save the spots you could drive to, and compare their verdicts here.
+                </Placeholder>
+            )}
+        </Screen>
+    );
+};
+
+export default LocationsScreen;

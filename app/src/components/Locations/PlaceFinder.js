@@ -1,0 +1,78 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import ActionButton from "@/components/Common/ActionButton";
+import ListRow from "@/components/Common/ListRow";
+import Notice from "@/components/Common/Notice";
+import Placeholder from "@/components/Common/Placeholder";
+import TextField from "@/components/Common/TextField";
+import usePlaceSearch from "@/hooks/usePlaceSearch";
+import { space } from "@/theme";
+import { readDevicePosition } from "@/utils/position";
+
+/** Finds a place by the phone's position or by name, and hands it to `onFound`. */
+const PlaceFinder = ({ onFound }) => {
+    const [query, setQuery] = useState("");
+    const [locating, setLocating] = useState(false);
+    const [problem, setProblem] = useState(null);
+    const matches = usePlaceSearch(query);
+
+    const locate = async () => {
+        setLocating(true);
+        setProblem(null);
+        await readDevicePosition().then(
+            (position) => onFound({ name: "", ...position }),
+            (error) => setProblem(error.message)
+        );
+        setLocating(false);
+    };
+
+    return (
+        <View style={styles.finder}>
+            <ActionButton
+                mode="contained-tonal"
+                icon="crosshairs-gps"
+                disabled={locating}
+                onPress={locate}
+            >
+                {locating ? "Finding you…" : "Use my position"}
+            </ActionButton>
+            {problem && <Notice title={problem} />}
+            <TextField
+                label="Search for a town"
+                value={query}
+                onChangeText={setQuery}
+                returnKeyType="search"
+            />
+            {matches?.length === 0 && (
+                <Placeholder>
+                    No such place in the offline list. Try a larger town nearby, or type
+                    coordinates.
+                </Placeholder>
+            )}
+            {matches?.length > 0 && (
+                <View>
+                    {matches.map(({ region, ...place }) => (
+                        <ListRow
+                            key={`${place.name} ${place.lat} ${place.lon}`}
+                            icon="map-marker-outline"
+                            title={place.name}
+                            lines={[region]}
+                            testID="place-match"
+                            onPress={() => {
+                                setQuery("");
+                                onFound(place);
+                            }}
+                        />
+                    ))}
+                </View>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    finder: { gap: space.md }
+});
+
+export default PlaceFinder;

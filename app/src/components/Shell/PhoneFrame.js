@@ -1,0 +1,36 @@
+import { Platform, StyleSheet, View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import env from "@/env";
+import { colors } from "@/theme";
+
+import DemoStrip from "./DemoStrip";
+
+/** The app's outer box: phone-sized in a wide browser, and marked when the data is made up. */
+const PhoneFrame = ({ children }) => (
+    <View style={styles.window}>
+        <View style={styles.phone}>
+            {env.FEEDS_URL ? (
+                <>
+                    <DemoStrip />
+                    {/* Measured afresh, so that headers do not allow for the status bar again */}
+                    <SafeAreaProvider>{children}</SafeAreaProvider>
+                </>
+            ) : (
+                children
+            )}
+        </View>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    window: { flex: 1, alignItems: "center", backgroundColor: colors.surface },
+    phone: {
+        flex: 1,
+        width: "100%",
+        backgroundColor: colors.night,
+        ...Platform.select({ web: { maxWidth: 430, overflow: "hidden" } })
+    }
+});
+
+export default PhoneFrame;

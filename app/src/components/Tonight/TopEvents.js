@@ -1,0 +1,3 @@
+const TopEvents = () => null;
+
+export default TopEvents;

@@ -1,0 +1,77 @@
+import { EMPTY_ENTRY, FEEDS, MINUTE, feedId, freshness } from "@aurora/core";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo } from "react";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
+
+import { retryFeeds, syncFeed } from "@/state/actions/feedsActions";
+import { startTicker } from "@/utils/ticker";
+import { showToast } from "@/utils/toast";
+
+import useNow from "./useNow";
+import useTimeFormat from "./useTimeFormat";
+
+/**
+ * Keeps feeds fresh while the screen is in view. Each of `wanted` is a catalogue key or
+ * `[key, params]`; falsy ones are skipped. Gives:
+ *
+ * - `data`: each feed's records by key, null until there are some (and always, if `bulky`).
+ * - `states`: each feed's `{ key, params, title, fetchedAt, loading, failure, stale, frozen, asOf }`.
+ * - `ready`: whether the cache has been read.
+ * - `retry(states)`: fetches those feeds, or all of them, now.
+ */
+const useFeeds = (wanted) => {
+    const dispatch = useDispatch();
+    const now = useNow();
+    const format = useTimeFormat();
+
+    const signature = JSON.stringify(
+        wanted.filter(Boolean).map((request) => [request].flat())
+    );
+    const requests = useMemo(() => JSON.parse(signature), [signature]);
+    const entries = useSelector(
+        (state) => requests.map(([key, params]) => state.feeds[feedId(key, params)]),
+        shallowEqual
+    );
+
+    useFocusEffect(
+        useCallback(
+            () =>
+                startTicker(MINUTE, () =>
+                    requests.forEach(([key, params]) => dispatch(syncFeed(key, params)))
+                ),
+            [dispatch, requests]
+        )
+    );
+
+    return useMemo(() => {
+        const data = {};
+        const states = requests.map(([key, params], i) => {
+            const entry = entries[i] ?? { ...EMPTY_ENTRY, loading: true };
+            const { fetchedAt, loading, failure } = entry;
+            data[key] = entry.data;
+            const age = freshness(FEEDS[key], entry, now);
+            return {
+                key,
+                params,
+                title: FEEDS[key].title,
+                fetchedAt,
+                loading,
+                failure,
+                ...age
+            };
+        });
+        const retry = async (which = states) => {
+            const heldUntil = await dispatch(
+                retryFeeds(which.map((state) => [state.key, state.params]))
+            );
+            if (heldUntil) {
+                showToast(
+                    `The provider asks us to wait until ${format.time(heldUntil + MINUTE)}.`
+                );
+            }
+        };
+        return { data, states, ready: entries.every(Boolean), retry };
+    }, [dispatch, entries, format, now, requests]);
+};
+
+export default useFeeds;

@@ -1,0 +1,64 @@
+import { FEEDS, HOUR, feedId, isDue, retryTime } from "@aurora/core";
+import { createAction } from "@reduxjs/toolkit";
+
+import { feedCache } from "@/utils/feedCache";
+import { feedStore } from "@/utils/storage/feedStore";
+import { showToast } from "@/utils/toast";
+
+/** Carries `{ id, entry }`: a cache entry, plus whether it is `loading`. */
+export const feedChanged = createAction("feeds/changed");
+
+/** Carries the ids that have left the cache. */
+export const feedsDropped = createAction("feeds/dropped");
+
+// Freezing the top level stops Redux Toolkit from walking a whole feed to freeze the rest
+const forState = (key, entry, loading) =>
+    Object.freeze({ ...entry, data: FEEDS[key].bulky ? null : entry.data, loading });
+
+const inOutage = (feeds) =>
+    Object.values(feeds).some(({ failure }) => failure && Date.now() - failure.at < HOUR);
+
+/** Shows a feed's cached copy at once, then fetches it if it is due or `force` allows. */
+export const syncFeed =
+    (key, params, force = false) =>
+    async (dispatch, getState) => {
+        const id = feedId(key, params);
+        const cached = await feedCache.peek(key, params);
+        const due = isDue(FEEDS[key], cached, Date.now(), force);
+        const shown = getState().feeds[id];
+        if (!shown || shown.fetchedAt !== cached.fetchedAt || (due && !shown.loading)) {
+            dispatch(feedChanged({ id, entry: forState(key, cached, due) }));
+        }
+        if (!due) return;
+
+        const entry = await feedCache.refresh(key, params, { force });
+        const { feeds } = getState();
+        if (!feeds[id]) return;
+        if (entry.failure && !inOutage(feeds)) {
+            showToast("Some data could not be updated.");
+        }
+        dispatch(feedChanged({ id, entry: forState(key, entry, false) }));
+    };
+
+/**
+ * Fetches `[key, params]` feeds on the user's word. Resolves to the time at which to try
+ * again if a provider's limit held a failed one back, else null.
+ */
+export const retryFeeds = (requests) => async (dispatch, getState) => {
+    const heldUntil = requests
+        .map(([key, params]) => [FEEDS[key], getState().feeds[feedId(key, params)]])
+        .filter(([, entry]) => entry?.failure?.holdMs > 0)
+        .map(([feed, entry]) => retryTime(feed, entry))
+        .filter((time) => time > Date.now());
+    await Promise.all(
+        requests.map(([key, params]) => dispatch(syncFeed(key, params, true)))
+    );
+    return heldUntil.length ? Math.min(...heldUntil) : null;
+};
+
+/** Removes one feed from the cache. */
+export const dropFeed = (id) => async (dispatch) => {
+    feedCache.forget(id);
+    dispatch(feedsDropped([id]));
+    await feedStore.remove(id);
+};

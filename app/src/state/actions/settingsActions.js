@@ -1,0 +1,14 @@
+import { createAction } from "@reduxjs/toolkit";
+
+import { updateDocument } from "@/utils/storage/documents";
+
+export const settingsSaved = createAction("settings/saved");
+
+/** Stores some settings, leaving the rest as they are. Rejects if they cannot be stored. */
+export const saveSettings = (changes) => async (dispatch) => {
+    dispatch(
+        settingsSaved(
+            await updateDocument("settings", (saved) => ({ ...saved, ...changes }))
+        )
+    );
+};

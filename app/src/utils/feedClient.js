@@ -1,0 +1,4 @@
+import { createFeedClient } from "@aurora/core";
+
+/** The app's FeedClient. Tests swap this module for fixtures. */
+export const feedClient = createFeedClient();

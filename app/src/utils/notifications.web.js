@@ -1,0 +1,2 @@
+// The web preview has no notifications
+export const askForNotifications = async () => false;

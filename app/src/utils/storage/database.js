@@ -1,0 +1,46 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+import env from "@/env";
+
+import { MIGRATIONS } from "./migrations";
+
+/** Brings a database up to today's schema, one whole step at a time. */
+export const migrate = async (database, steps = MIGRATIONS) => {
+    const { user_version: version } = await database.getFirstAsync("PRAGMA user_version");
+    if (version > steps.length) {
+        throw new Error(
+            "Your saved data is from a newer version of the app. Update the app."
+        );
+    }
+    for (let step = version; step < steps.length; step++) {
+        await database.withTransactionAsync(() =>
+            database.execAsync(`${steps[step]}; PRAGMA user_version = ${step + 1}`)
+        );
+    }
+};
+
+let database = null;
+let queue = Promise.resolve();
+
+const open = async () => {
+    // Made-up data gets its own file, so that it can never be shown as real
+    const opened = await openDatabaseAsync(
+        env.FEEDS_URL ? "aurora-demo.db" : "aurora.db"
+    );
+    await migrate(opened);
+    return opened;
+};
+
+/**
+ * Runs `work(database)` when all earlier work is done. expo-sqlite's transactions take in
+ * whatever else runs on the connection meanwhile, so nothing may overlap.
+ */
+export const withDatabase = (work) => {
+    const run = async () => work((database ??= await open()));
+    queue = queue.then(run, run);
+    return queue;
+};
+
+/** Like `withDatabase`, with all of the work stored or none of it. */
+export const inTransaction = (work) =>
+    withDatabase((opened) => opened.withTransactionAsync(() => work(opened)));

@@ -1,0 +1,35 @@
+import { logProblem } from "../log";
+import { withDatabase } from "./database";
+
+// A document is a small JSON value that the user owns, such as the settings
+
+const parse = (row) => {
+    try {
+        return JSON.parse(row.json);
+    } catch (error) {
+        logProblem(`The saved ${row.key} could not be read`, error);
+        return undefined;
+    }
+};
+
+/** Every document, by key. */
+export const readDocuments = async () => {
+    const rows = await withDatabase((db) => db.getAllAsync("SELECT * FROM documents"));
+    return Object.fromEntries(rows.map((row) => [row.key, parse(row)]));
+};
+
+/**
+ * Replaces a document with `change(current)`, where `current` is undefined at first, and
+ * resolves to the new value. No other read or write comes in between.
+ */
+export const updateDocument = (key, change) =>
+    withDatabase(async (db) => {
+        const row = await db.getFirstAsync("SELECT * FROM documents WHERE key = ?", key);
+        const value = change(row ? parse(row) : undefined);
+        await db.runAsync(
+            "INSERT OR REPLACE INTO documents VALUES (?, ?)",
+            key,
+            JSON.stringify(value)
+        );
+        return value;
+    });

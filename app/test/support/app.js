@@ -1,0 +1,48 @@
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+
+import store from "@/state";
+import { addLocation } from "@/state/actions/locationsActions";
+import { feedCache } from "@/utils/feedCache";
+import { withDatabase } from "@/utils/storage/database";
+
+import { fixtureClient } from "./feeds";
+
+export const TROMSO = { name: "Tromsø", lat: 69.65, lon: 18.96 };
+
+/** Empties the database and the feed cache, as on a fresh install. */
+export const reinstall = async () => {
+    await withDatabase((db) =>
+        db.execAsync(
+            "DELETE FROM locations; DELETE FROM documents; DELETE FROM feedCache"
+        )
+    );
+    feedCache.forget();
+    store.dispatch({
+        type: "feeds/dropped",
+        payload: Object.keys(store.getState().feeds)
+    });
+    Object.assign(fixtureClient, { offline: false, urls: [] });
+};
+
+/** Lets pending work run, with the fake clock moved on by `ms`. */
+export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Starts the real app at a route, on a fresh install that has these places saved. */
+export const launch = async ({
+    path = "/",
+    places = [],
+    time = "2027-01-06T17:00Z"
+} = {}) => {
+    await reinstall();
+    for (const place of places) await store.dispatch(addLocation(place));
+    jest.useFakeTimers({ now: Date.parse(time) });
+    renderRouter("./app", { initialUrl: path });
+    await settle();
+};
+
+/** Presses the last thing on screen with this text or label. */
+export const press = async (name) => {
+    const targets = [...screen.queryAllByLabelText(name), ...screen.queryAllByText(name)];
+    fireEvent.press(targets.at(-1) ?? screen.getByText(name));
+    await settle();
+};

@@ -1,0 +1,27 @@
+// Stand-ins for what needs a phone. Everything of the app's own runs for real.
+import "./alertMocks";
+
+jest.mock("expo-sqlite", () => ({
+    openDatabaseAsync: async () => require("./sqlite").openTestDatabase()
+}));
+
+jest.mock("@/utils/feedClient", () => ({ feedClient: require("./feeds").fixtureClient }));
+
+jest.mock("expo-crypto", () => ({
+    randomUUID: () => require("node:crypto").randomUUID()
+}));
+
+jest.mock("expo-location", () => ({
+    Accuracy: { Low: 2 },
+    requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+    getCurrentPositionAsync: jest.fn()
+}));
+
+jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));
+
+jest.mock("react-native-maps", () => {
+    const { View } = require("react-native");
+    const parts = { default: View, Marker: View, Polygon: View, Polyline: View };
+    return { __esModule: true, PROVIDER_GOOGLE: "google", ...parts };
+});

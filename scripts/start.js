@@ -1,0 +1,3 @@
+import { runExpo } from "./expo.js";
+
+process.exitCode = await runExpo(["start", ...process.argv.slice(2)]);
