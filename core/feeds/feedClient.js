@@ -1,3 +1,5 @@
+// Kept out of index.js: importing axios starts Node's fetch, which needs WebAssembly and so
+// crashes a process that runs with --jitless.
 import axios from "axios";
 
 import { SECOND } from "../units.js";

@@ -1,6 +1,5 @@
 export { FEEDS, feedId, readFeed } from "./catalogue/index.js";
 export { EMPTY_ENTRY, createFeedCache } from "./feedCache.js";
-export { MAX_BODY_BYTES, createFeedClient } from "./feedClient.js";
 export { freshness, isDue, retryTime } from "./freshness.js";
 export { cellAt } from "./ovationGrid.js";
 export { PROVIDERS } from "./providers.js";

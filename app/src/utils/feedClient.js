@@ -1,4 +1,4 @@
-import { createFeedClient } from "@aurora/core";
+import { createFeedClient } from "@aurora/core/feedClient";
 
 /** The app's FeedClient. Tests swap this module for fixtures. */
 export const feedClient = createFeedClient();
