@@ -1,1 +1,2 @@
-export {};
+export { flatShapes } from "./flatShapes.js";
+export { globeView } from "./globeView.js";

@@ -1,0 +1,41 @@
+import { flatShapes } from "@aurora/core";
+import { memo } from "react";
+import { Polygon, Polyline } from "react-native-maps";
+
+const toCoordinates = (points) =>
+    points.map(([longitude, latitude]) => ({ latitude, longitude }));
+
+const GoogleLayer = ({ geometry, color, opacity = 1, zIndex }) => {
+    const { lines, polygons } = flatShapes(geometry);
+    const paint =
+        color +
+        Math.round(opacity * 255)
+            .toString(16)
+            .padStart(2, "0");
+    return (
+        <>
+            {polygons.map(([outer, ...holes], i) => (
+                <Polygon
+                    key={i}
+                    coordinates={toCoordinates(outer)}
+                    holes={holes.map(toCoordinates)}
+                    fillColor={paint}
+                    strokeColor="transparent"
+                    strokeWidth={0}
+                    zIndex={zIndex}
+                />
+            ))}
+            {lines.map((line, i) => (
+                <Polyline
+                    key={i}
+                    coordinates={toCoordinates(line)}
+                    strokeColor={paint}
+                    strokeWidth={2}
+                    zIndex={zIndex}
+                />
+            ))}
+        </>
+    );
+};
+
+export default memo(GoogleLayer);

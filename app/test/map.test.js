@@ -1,0 +1,99 @@
+import { isRunningInExpoGo } from "expo";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Provider } from "react-redux";
+
+import WorldMap from "@/components/Map/WorldMap";
+import env from "@/env";
+import store from "@/state";
+import { syncFeed } from "@/state/actions/feedsActions";
+
+import { reinstall, settle } from "./support/app";
+import { fixtureClient } from "./support/feeds";
+
+jest.mock("expo", () => ({
+    ...jest.requireActual("expo"),
+    isRunningInExpoGo: jest.fn()
+}));
+
+const ACROSS_180 = {
+    type: "Polygon",
+    coordinates: [
+        [
+            [170, -50],
+            [170, -40],
+            [-170, -40],
+            [-170, -50],
+            [170, -50]
+        ]
+    ]
+};
+
+const showMap = async ({ key = true, expoGo = false } = {}) => {
+    await reinstall();
+    env.HAS_MAPS_KEY = key;
+    isRunningInExpoGo.mockReturnValue(expoGo);
+    renderRouter({
+        index: () => (
+            <Provider store={store}>
+                <WorldMap
+                    label="A band"
+                    layers={[
+                        {
+                            key: "band",
+                            geometry: ACROSS_180,
+                            color: "#5fe3a8",
+                            opacity: 0.5
+                        }
+                    ]}
+                    pin={{ lat: -45, lon: 170 }}
+                    focus={{ lat: -45, lon: 175, radiusDeg: 30 }}
+                />
+            </Provider>
+        )
+    });
+    await settle();
+};
+
+const expectOutlineOnly = () => {
+    expect(screen.queryByTestId("google-map")).toBeNull();
+    expect(screen.getByTestId("map-pin")).toBeOnTheScreen();
+};
+
+test.each([{ key: false }, { expoGo: true }])(
+    "no MapView is mounted with %o",
+    async (build) => {
+        await showMap(build);
+        expectOutlineOnly();
+    }
+);
+
+test("with a key, Google's map replaces the outline once its tiles load", async () => {
+    await showMap();
+    expect(screen.getByTestId("outline-map")).toBeOnTheScreen();
+    fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+    await settle(20000);
+
+    expect(screen.queryByTestId("outline-map")).toBeNull();
+    expect(screen.getByTestId("google-map").props.provider).toBe("google");
+    const sides = screen.root
+        .findAll(({ type, props }) => type === "View" && props.fillColor === "#5fe3a880")
+        .map(({ props }) => [
+            ...new Set(props.coordinates.map((it) => Math.sign(it.longitude)))
+        ]);
+    expect(sides).toEqual([[-1], [1]]);
+});
+
+test("tiles that never load leave the outline", async () => {
+    await showMap();
+    await settle(11000);
+    expectOutlineOnly();
+});
+
+test("going offline brings the outline back", async () => {
+    await showMap();
+    fireEvent(screen.getByTestId("google-map"), "mapLoaded");
+    fixtureClient.offline = true;
+    await act(() => store.dispatch(syncFeed("kpMinute")));
+    await settle();
+    expectOutlineOnly();
+});
