@@ -12,3 +12,4 @@ export * from "./sky/satellites/index.js";
 export * from "./solar/index.js";
 export * from "./tonight/index.js";
 export * from "./units.js";
+export * from "./tonight/photo.js";

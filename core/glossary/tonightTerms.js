@@ -76,6 +76,12 @@ export default {
         tonight:
             "Bright planets show in civil twilight and satellites in nautical. Wait for full darkness for faint aurora and the Milky Way."
     },
+    utc: {
+        title: "Local time and UTC",
+        body: "Local time is your phone's time zone, wherever the place you are looking at may be. UTC is the world time that forecasters use, the same as winter time in Britain.",
+        tonight:
+            "Keep Local for planning. Choose UTC to compare with bulletins or with people abroad."
+    },
     bortle: {
         title: "Bortle class",
         body: "A scale of light pollution from 1, a wilderness sky, to 9, a city centre. Our estimate comes from the size and distance of towns, and is usually within one class.",

@@ -73,3 +73,8 @@ export const createTimeFormat = (timeMode) => {
 /** The weekday and date of a calendar date such as "2027-01-06", in no time zone. */
 export const formatCalendarDate = (date, pattern = "ddd D MMM") =>
     moment.utc(date).format(pattern);
+
+/** A running countdown, such as "2 h 05 min 09 s". */
+export const formatCountdown = (ms) =>
+    (ms >= HOUR ? `${Math.floor(ms / HOUR)} h ` : "") +
+    moment.utc(ms).format("mm [min] ss [s]");

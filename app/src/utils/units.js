@@ -16,3 +16,7 @@ export const createUnitFormat = (distanceUnit) => {
 
 /** A rounded percentage, or a dash where the value is unknown. */
 export const formatPercent = (value) => (value === null ? "–" : `${Math.round(value)}%`);
+
+/** A size on disk, such as "340 KB" or "12.5 MB". */
+export const formatBytes = (bytes) =>
+    bytes < 1e6 ? `${Math.ceil(bytes / 1000)} KB` : `${(bytes / 1e6).toFixed(1)} MB`;

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 import store from "@/state";
+import { cacheCleared } from "@/state/actions/feedsActions";
 import { addLocation } from "@/state/actions/locationsActions";
 import { feedCache } from "@/utils/feedCache";
 import { withDatabase } from "@/utils/storage/database";
@@ -17,10 +18,7 @@ export const reinstall = async () => {
         )
     );
     feedCache.forget();
-    store.dispatch({
-        type: "feeds/dropped",
-        payload: Object.keys(store.getState().feeds)
-    });
+    store.dispatch(cacheCleared());
     Object.assign(fixtureClient, { offline: false, urls: [] });
 };
 

@@ -10,15 +10,6 @@ export const openTestDatabase = (file = ":memory:") => {
         getFirstAsync: async (sql, ...params) =>
             db.prepare(sql).get(...params.flat()) ?? null,
         getAllAsync: async (sql, ...params) => db.prepare(sql).all(...params.flat()),
-        withTransactionAsync: async (work) => {
-            db.exec("BEGIN");
-            try {
-                await work();
-                db.exec("COMMIT");
-            } catch (error) {
-                db.exec("ROLLBACK");
-                throw error;
-            }
-        }
+        isInTransactionAsync: async () => db.inTransaction
     };
 };

@@ -8,8 +8,10 @@ import { showToast } from "@/utils/toast";
 /** Carries `{ id, entry }`: a cache entry, plus whether it is `loading`. */
 export const feedChanged = createAction("feeds/changed");
 
-/** Carries the ids that have left the cache. */
-export const feedsDropped = createAction("feeds/dropped");
+/** Carries the id that has left the cache. */
+export const feedDropped = createAction("feeds/dropped");
+
+export const cacheCleared = createAction("feeds/cleared");
 
 // Freezing the top level stops Redux Toolkit from walking a whole feed to freeze the rest
 const forState = (key, entry, loading) =>
@@ -59,6 +61,6 @@ export const retryFeeds = (requests) => async (dispatch, getState) => {
 /** Removes one feed from the cache. */
 export const dropFeed = (id) => async (dispatch) => {
     feedCache.forget(id);
-    dispatch(feedsDropped([id]));
+    dispatch(feedDropped(id));
     await feedStore.remove(id);
 };

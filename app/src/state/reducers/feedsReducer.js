@@ -1,13 +1,14 @@
 import { createReducer } from "@reduxjs/toolkit";
 
-import { feedChanged, feedsDropped } from "../actions/feedsActions";
+import { cacheCleared, feedChanged, feedDropped } from "../actions/feedsActions";
 
 export default createReducer({}, (builder) =>
     builder
         .addCase(feedChanged, (state, { payload }) => {
             state[payload.id] = payload.entry;
         })
-        .addCase(feedsDropped, (state, { payload }) => {
-            for (const id of payload) delete state[id];
+        .addCase(feedDropped, (state, { payload }) => {
+            delete state[payload];
         })
+        .addCase(cacheCleared, () => ({}))
 );

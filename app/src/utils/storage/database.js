@@ -4,6 +4,19 @@ import env from "@/env";
 
 import { MIGRATIONS } from "./migrations";
 
+// expo-sqlite's own helper always rolls back, and after a full disk, when SQLite has done so
+// already, the error from that would hide the real one
+const transact = async (database, work) => {
+    await database.execAsync("BEGIN");
+    try {
+        await work(database);
+        await database.execAsync("COMMIT");
+    } catch (error) {
+        if (await database.isInTransactionAsync()) await database.execAsync("ROLLBACK");
+        throw error;
+    }
+};
+
 /** Brings a database up to today's schema, one whole step at a time. */
 export const migrate = async (database, steps = MIGRATIONS) => {
     const { user_version: version } = await database.getFirstAsync("PRAGMA user_version");
@@ -13,7 +26,7 @@ export const migrate = async (database, steps = MIGRATIONS) => {
         );
     }
     for (let step = version; step < steps.length; step++) {
-        await database.withTransactionAsync(() =>
+        await transact(database, () =>
             database.execAsync(`${steps[step]}; PRAGMA user_version = ${step + 1}`)
         );
     }
@@ -32,7 +45,7 @@ const open = async () => {
 };
 
 /**
- * Runs `work(database)` when all earlier work is done. expo-sqlite's transactions take in
+ * Runs `work(database)` when all earlier work is done. A transaction takes in
  * whatever else runs on the connection meanwhile, so nothing may overlap.
  */
 export const withDatabase = (work) => {
@@ -42,5 +55,4 @@ export const withDatabase = (work) => {
 };
 
 /** Like `withDatabase`, with all of the work stored or none of it. */
-export const inTransaction = (work) =>
-    withDatabase((opened) => opened.withTransactionAsync(() => work(opened)));
+export const inTransaction = (work) => withDatabase((opened) => transact(opened, work));

@@ -1,0 +1,43 @@
+import { useState } from "react";
+
+import ActionButton from "@/components/Common/ActionButton";
+import ConfirmDialog from "@/components/Common/ConfirmDialog";
+import FactRow from "@/components/Common/FactRow";
+import Section from "@/components/Common/Section";
+import useCacheSize from "@/hooks/useCacheSize";
+import useSave from "@/hooks/useSave";
+import { clearCache } from "@/state/actions/cacheActions";
+import { formatBytes } from "@/utils/units";
+
+const CacheSection = () => {
+    const bytes = useCacheSize();
+    const [asking, setAsking] = useState(false);
+    const save = useSave();
+
+    return (
+        <Section title="Offline data">
+            <FactRow
+                label="Cache size"
+                value={bytes === null ? "–" : formatBytes(bytes)}
+                testID="cache-size"
+            />
+            <ActionButton mode="outlined" onPress={() => setAsking(true)}>
+                Clear cache
+            </ActionButton>
+            {asking && (
+                <ConfirmDialog
+                    title="Clear the cache?"
+                    detail="Forecasts and pictures will need a connection again. Your locations, settings and alerts stay."
+                    action="Clear"
+                    onCancel={() => setAsking(false)}
+                    onConfirm={() => {
+                        setAsking(false);
+                        save(clearCache());
+                    }}
+                />
+            )}
+        </Section>
+    );
+};
+
+export default CacheSection;

@@ -1,0 +1,22 @@
+import { useEffect, useState } from "react";
+import { useSelector } from "react-redux";
+
+import { logProblem } from "@/utils/log";
+import { feedStore } from "@/utils/storage/feedStore";
+
+/** The bytes that cached feeds and pictures take up, or null until they are counted. */
+const useCacheSize = () => {
+    const feeds = useSelector((state) => state.feeds);
+    const [bytes, setBytes] = useState(null);
+
+    useEffect(() => {
+        Promise.all([feedStore.bytes(), 0]).then(
+            ([feedBytes, imageBytes]) => setBytes(feedBytes + imageBytes),
+            (error) => logProblem("The cache could not be measured", error)
+        );
+    }, [feeds]);
+
+    return bytes;
+};
+
+export default useCacheSize;
