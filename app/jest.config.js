@@ -1,3 +1,6 @@
+// A phone in a zone that changes its clocks
+process.env.TZ = "Europe/London";
+
 // Dependencies that ship only as ES modules
 const ES_MODULES =
     "@reduxjs|immer|react-redux|d3-|internmap|delaunator|robust-predicates|satellite.js";

@@ -26,16 +26,17 @@ export const createFeedCache = ({ client, store, clock, log, origin }) => {
     const inFlight = new Map();
     const queues = new Map();
 
-    const load = (id) => {
-        if (!entries.has(id)) {
-            const stored = Promise.resolve(store?.get(id)).catch((error) =>
-                log(`${id}: the cached copy is unreadable (${error.message})`)
-            );
-            entries.set(
-                id,
-                stored.then((entry) => entry ?? EMPTY_ENTRY)
-            );
+    const readStored = async (id) => {
+        try {
+            return (await store?.get(id)) ?? EMPTY_ENTRY;
+        } catch (error) {
+            log(`${id}: the cached copy is unreadable (${error.message})`);
+            return EMPTY_ENTRY;
         }
+    };
+
+    const load = (id) => {
+        if (!entries.has(id)) entries.set(id, readStored(id));
         return entries.get(id);
     };
 

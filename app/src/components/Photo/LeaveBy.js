@@ -32,7 +32,12 @@ const LeaveBy = ({ place, window }) => {
 
     return (
         <Section title="Time to leave" term="leave-by" testID="leave-by">
-            <AppText variant="headlineMedium" style={styles.figure} role="timer">
+            <AppText
+                variant="headlineMedium"
+                style={styles.figure}
+                role="timer"
+                testID="countdown"
+            >
                 {figure}
             </AppText>
             <AppText tone="muted">{explanation}</AppText>

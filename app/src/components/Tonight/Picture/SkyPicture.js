@@ -26,7 +26,7 @@ const NEAR_HILLS = `M0 378q70-20 140-4t130 0t130-8V${HEIGHT}H0z`;
 const MOON = { x: 312, y: 128, radius: 19 };
 
 /** Tonight's sky as the verdict's best hour has it, darkening to the page at its foot. */
-const SkyPicture = ({ place, verdict }) => {
+const SkyPicture = ({ place, verdict, footHeight = 300 }) => {
     const id = useId().replace(/\W/g, "");
     const best = verdict?.best;
     const bright = Boolean(verdict) && !best;
@@ -79,14 +79,14 @@ const SkyPicture = ({ place, verdict }) => {
             </Svg>
             <Shade
                 colors={[`${colors.night}00`, `${colors.night}cc`, colors.night]}
-                style={styles.foot}
+                style={[styles.foot, { height: footHeight }]}
             />
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    foot: { position: "absolute", left: 0, right: 0, bottom: 0, height: 300 }
+    foot: { position: "absolute", left: 0, right: 0, bottom: 0 }
 });
 
 export default memo(SkyPicture);

@@ -1,0 +1,24 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { GLOSSARY, glossaryEntry, searchGlossary } from "../index.js";
+
+test("every entry has its own key and title, and says what it means for tonight", () => {
+    for (const field of ["key", "title"]) {
+        const values = GLOSSARY.map((entry) => entry[field]);
+        assert.deepEqual(values, [...new Set(values)]);
+    }
+    for (const { key, body, tonight } of GLOSSARY) {
+        assert.match(key, /^[a-z0-9-]+$/);
+        assert.ok(body.length > 20 && tonight.length > 20, key);
+    }
+});
+
+test("keys and searches ignore case, and titles come first", () => {
+    assert.equal(glossaryEntry("KP").title, "Kp");
+    assert.equal(glossaryEntry("constructor"), null);
+    assert.equal(searchGlossary(" BORTLE ")[0].key, "bortle");
+    assert.ok(searchGlossary("tromso").some((entry) => entry.key === "kp"));
+    assert.equal(searchGlossary("").length, GLOSSARY.length);
+    assert.deepEqual(searchGlossary("zzzz"), []);
+});
