@@ -1,0 +1,129 @@
+import maxBy from "lodash/maxBy.js";
+
+import { HOUR, MINUTE } from "../../units.js";
+import { HORIZON_DEG, PLANETS, SUN_LEVELS, nightAt } from "../night.js";
+import { createEphemeris } from "./ephemeris.js";
+import { paradeMerit } from "./merit.js";
+import { eveningDate, findRuns, timesAcross } from "./runs.js";
+import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
+
+// Between two looks a planet can graze the horizon unseen by 0.03 degrees at most
+const LOOK_STEP = 15 * MINUTE;
+const HIGH_ENOUGH_DEG = 15;
+const SLOT_NAMES = { dusk: "Evening", dawn: "Morning" };
+
+/**
+ * The first and last hour with the Sun 6 degrees down. In the polar night these are the
+ * hours either side of noon, and in a white night there are none.
+ */
+const twilightSlots = (night) => {
+    const span = maxBy(night.sunCurve.below(SUN_LEVELS.civil), (s) => s.end - s.start);
+    if (!span) return [];
+    const { start, end } = span;
+    return [
+        { slot: "dusk", start, end: Math.min(end, start + HOUR) },
+        { slot: "dawn", start: Math.max(start, end - HOUR), end }
+    ];
+};
+
+/** A point for each planet that is up, and up to one more for a bright one well clear of the horizon. */
+const standing = (name, altDeg) => {
+    if (altDeg <= HORIZON_DEG) return 0;
+    const clear = Math.min(1, altDeg / HIGH_ENOUGH_DEG);
+    return needsTelescope(name) ? 0.2 : 1 + clear;
+};
+
+/** One slot's view, with each planet where it stands at the best moment, or null. */
+const slotView = (slot, tracks, size) => {
+    const times = timesAcross(slot, LOOK_STEP);
+    const up = [];
+    for (const { name, track } of tracks) {
+        const altitudes = times.map(track.altitudeAt);
+        if (Math.max(...altitudes) > HORIZON_DEG) up.push({ name, track, altitudes });
+    }
+    if (up.length < size) return null;
+
+    // Of two equal moments, the darker is better
+    const standings = times.map((_, i) =>
+        up.reduce(
+            (sum, { name, altitudes }) => sum + standing(name, altitudes[i]),
+            (slot.slot === "dusk" ? i : times.length - 1 - i) / 100
+        )
+    );
+    const best = standings.indexOf(Math.max(...standings));
+    const planets = up.map(({ name, track, altitudes }) => {
+        // One that is down at the best moment is given at its own highest
+        const time =
+            times[
+                altitudes[best] > HORIZON_DEG
+                    ? best
+                    : altitudes.indexOf(Math.max(...altitudes))
+            ];
+        return { name, time, ...track.positionAt(time) };
+    });
+    return { ...slot, time: times[best], standing: standings[best], planets };
+};
+
+/** A view's planets with their magnitudes, brightest first. */
+export const paradePlanets = (view) =>
+    view.planets
+        .map((planet) => ({ ...planet, mag: magnitudeOf(planet.name, planet.time) }))
+        .sort((a, b) => a.mag - b.mag);
+
+/** "Evening parade of 5 planets" */
+export const paradeTitle = ({ slot, planets }) =>
+    `${SLOT_NAMES[slot]} parade of ${planets.length} planets`;
+
+const paradeEvent = (place, { key, views }) => {
+    const best = maxBy(views, (view) => 100 * view.planets.length + view.standing);
+    const bodies = best.planets.map((planet) => planet.name);
+    const planets = paradePlanets(best);
+    const { altDeg, azDeg } = planets.find(({ time }) => time === best.time);
+    const limitMag = seeingOver(place, nightAt(place, best.time)).limitAt(best.time);
+    return {
+        id: `parade-${key}-${eveningDate(place, views[0].start)}`,
+        kind: "parade",
+        title: paradeTitle(best),
+        slot: key,
+        bodies,
+        telescope: bodies.filter(needsTelescope),
+        separationDeg: null,
+        start: views[0].start,
+        end: views.at(-1).end,
+        time: best.time,
+        altDeg,
+        azDeg,
+        score: Math.round(paradeMerit(planets, limitMag)),
+        views
+    };
+};
+
+/**
+ * The parades seen from a place in the `days` from `now`, earliest first: at least `size` of
+ * the seven planets above the horizon within one dusk or dawn slot. A generator that pauses
+ * often and returns SkyEvents. A run of dusks or dawns is one event, from `start` to `end`,
+ * with a view for each in `views`. `time` and `bodies` are those of its fullest slot, which
+ * may be over already, and `altDeg` and `azDeg` point at the brightest planet then.
+ */
+export function* findParades(place, now, { size = 4, days = 365 } = {}) {
+    const pathOf = createEphemeris();
+    const viewsOn = (start, keys = Object.keys(SLOT_NAMES)) => {
+        const night = nightAt(place, start);
+        const slots = twilightSlots(night).filter(({ slot }) => keys.includes(slot));
+        if (slots.length === 0) return {};
+        // A straight line holds even Mercury within 0.03 degrees for a day
+        const tracks = PLANETS.map((name) => ({
+            name,
+            track: night.track(pathOf(name), 2)
+        }));
+        const views = slots.map((slot) => slotView(slot, tracks, size)).filter(Boolean);
+        return Object.fromEntries(views.map((view) => [view.slot, view]));
+    };
+
+    const events = [];
+    for (const run of yield* findRuns(place, now, days, viewsOn)) {
+        events.push(paradeEvent(place, run));
+        yield;
+    }
+    return events;
+}

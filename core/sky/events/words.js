@@ -1,0 +1,23 @@
+import { compassPoint } from "../../units.js";
+
+/** Where something stands, such as "high in the south-east". */
+export const whereWords = ({ altDeg, azDeg }) => {
+    if (altDeg >= 75) return "overhead";
+    const side = `in the ${compassPoint(azDeg)}`;
+    if (altDeg >= 50) return `high ${side}`;
+    if (altDeg >= 25) return `halfway up ${side}`;
+    return `${altDeg >= 10 ? "low" : "very low"} ${side}`;
+};
+
+/** "Mars", "Mars and Venus" or "Mars, Venus and Saturn". */
+export const listNames = (names) =>
+    [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+
+/** An angle between two bodies, such as "0.05°" or "1.3°". */
+export const formatSeparation = (deg) => `${deg.toFixed(deg < 0.095 ? 2 : 1)}°`;
+
+/** "Uranus needs a telescope", or null when none of a list does. */
+export const telescopeWords = (names) =>
+    names.length === 0
+        ? null
+        : `${listNames(names)} ${names.length === 1 ? "needs" : "need"} a telescope`;
