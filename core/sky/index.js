@@ -1,3 +1,4 @@
+export { aidNeeded } from "./bestView.js";
 export { nextDarkNight } from "./darkness.js";
 export {
     PLANETS,

@@ -1,1 +1,2 @@
-export {};
+export { cometPosition } from "./position.js";
+export { FAINTEST_COMET, searchComets } from "./tonight.js";

@@ -1,1 +1,5 @@
-export {};
+export { PASS_SOURCES, groupMembers, passSpan, searchPasses } from "./groups.js";
+export { MIN_PASS_DEG } from "./leg.js";
+export { PASS_SPAN_MS, findPasses } from "./passes.js";
+export { passNear } from "./skyTrack.js";
+export { hasStaleElements } from "./staleness.js";
