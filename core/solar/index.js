@@ -1,1 +1,12 @@
-export {};
+export { SOLAR_CHANNELS } from "./channels.js";
+export { CYCLE, cycleProgress } from "./cycle.js";
+export {
+    FLARE_LETTERS,
+    flareClassOf,
+    flareFlux,
+    flareName,
+    mergeFlares,
+    parseFlareClass
+} from "./flareClass.js";
+export { extentOf, pointsBetween, seriesPath, thinSeries } from "./series.js";
+export { streamDue } from "./streams.js";

@@ -1,0 +1,31 @@
+import { Rect } from "react-native-svg";
+
+const STROKE = 1.5;
+const INSET = 1.75;
+
+// A value of 0 still gets a sliver, so that it differs from a missing one
+const MIN_HEIGHT = 1;
+
+const ChartBars = ({ x, y, bars }) => {
+    const [floor] = y.range();
+    return bars.map(({ start, end, value, color, hollow }) => {
+        const height = Math.max(MIN_HEIGHT, floor - y(value) - STROKE);
+        return (
+            <Rect
+                key={start}
+                testID={hollow ? "chart-bar-hollow" : "chart-bar"}
+                x={x(start) + INSET}
+                y={floor - height - STROKE / 2}
+                width={Math.max(1, x(end) - x(start) - 2 * INSET)}
+                height={height}
+                rx={1}
+                fill={color}
+                fillOpacity={hollow ? 0.12 : 1}
+                stroke={color}
+                strokeWidth={STROKE}
+            />
+        );
+    });
+};
+
+export default ChartBars;
