@@ -7,7 +7,8 @@ import { PLANETS, nightAt } from "../night.js";
 import { overlapSpans } from "../spans.js";
 import { createEphemeris, degreesOfGap, gapBetween, gapOfDegrees } from "./ephemeris.js";
 import { conjunctionMerit } from "./merit.js";
-import { eveningDate, findRuns, timesAcross } from "./runs.js";
+import { timesAcross } from "./pieces.js";
+import { eveningDate, findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
 export const CONJUNCTION_MIN_ALT_DEG = 5;
@@ -94,6 +95,10 @@ const pairView = (night, bodies, separationDeg, pathOf) => {
     };
 };
 
+/** "The Moon near Venus", or "The Moon hides Venus" when the view has an occultation. */
+export const conjunctionTitle = ([first, second], { occultation }) =>
+    `${first === "Moon" ? "The Moon" : first} ${occultation ? "hides" : "near"} ${second}`;
+
 const conjunctionEvent = (place, { key, views }, pathOf) => {
     const bodies = PAIRS[key];
     const withMoon = bodies[0] === "Moon";
@@ -106,9 +111,7 @@ const conjunctionEvent = (place, { key, views }, pathOf) => {
         ...best,
         id: `conjunction-${key}-${eveningDate(place, start)}`,
         kind: "conjunction",
-        title: best.occultation
-            ? `The Moon hides ${bodies[1]}`
-            : `${withMoon ? "The Moon" : bodies[0]} near ${bodies[1]}`,
+        title: conjunctionTitle(bodies, best),
         bodies,
         telescope: bodies.filter(needsTelescope),
         start,

@@ -1,4 +1,4 @@
-import { GeoVector } from "astronomy-engine";
+import { GeoVector, Spherical, VectorFromSphere } from "astronomy-engine";
 
 import { DAY, RAD } from "../../units.js";
 
@@ -8,6 +8,9 @@ const OUTER_STEP_DAYS = 12;
 
 // Lagrange's denominators for six evenly spaced points
 const DENOMINATORS = [-120, 24, -12, 12, -24, 120];
+
+// Far enough away to have no parallax
+const STAR_AU = 1e6;
 
 const interpolated = (name) => {
     const stepMs = (STEP_DAYS[name] ?? OUTER_STEP_DAYS) * DAY;
@@ -43,6 +46,12 @@ const interpolated = (name) => {
 export const createEphemeris = () => {
     const paths = {};
     return (name) => (paths[name] ??= interpolated(name));
+};
+
+/** The track across a night's sky of a J2000 point among the stars. */
+export const fixedTrack = (night, raDeg, decDeg) => {
+    const point = new Spherical(decDeg, raDeg, STAR_AU);
+    return night.track((time) => VectorFromSphere(point, new Date(time)), 1);
 };
 
 /** One minus the cosine of the angle between two vectors. Unlike the angle, it has no cusp at 0. */

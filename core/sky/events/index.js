@@ -1,4 +1,15 @@
 export { closestApproach, findConjunctions } from "./conjunctions.js";
+export { findShowers, showerOutlook } from "./meteorRates.js";
 export { findParades, paradePlanets, paradeTitle } from "./parades.js";
 export { viewToCome } from "./runs.js";
-export { formatSeparation, listNames, telescopeWords, whereWords } from "./words.js";
+export { needsTelescope } from "./seeing.js";
+export { showerById } from "./showers.js";
+export { surveyNight } from "./skyCandidates.js";
+export { topEvents } from "./topEvents.js";
+export {
+    formatSeparation,
+    listNames,
+    rateWords,
+    telescopeWords,
+    whereWords
+} from "./words.js";

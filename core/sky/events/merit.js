@@ -38,3 +38,53 @@ export const paradeMerit = (planets, limitMag) => {
     );
     return clamp(26 * (seen - 1.5), 0, 100);
 };
+
+/** A planet is there for months, so it only fills a quiet night. Mercury is a rarer catch. */
+export const planetMerit = (sight, limitMag) =>
+    merit((sight.name === "Mercury" ? 40 : 26) - 3 * sight.mag, sight, limitMag);
+
+/** The rate already allows for the radiant's height and the sky's brightness. */
+export const showerMerit = (ratePerHour) =>
+    Math.min(95, 20 * Math.log2(1 + ratePerHour / 4));
+
+export const passMerit = (sight, limitMag) => merit(28 - 7 * sight.mag, sight, limitMag);
+
+// A comet's light is spread out, so it looks fainter than a star of its magnitude
+const COMET_SPREAD_MAG = 1;
+
+/** Whether a comet shows to the unaided eye. */
+export const cometByEye = ({ mag, altDeg }, limitMag) =>
+    mag + COMET_SPREAD_MAG + extinction(altDeg) <= limitMag;
+
+export const cometMerit = ({ mag, altDeg }, limitMag) =>
+    merit(
+        100 - 10 * mag,
+        { mag: mag + COMET_SPREAD_MAG - BINOCULAR_MAG, altDeg },
+        limitMag
+    );
+
+/** `seen` is from `eclipseSeenFrom`. No sky is too bright for an eclipse. */
+export const eclipseMerit = (kind, { subtype, magnitude, altDeg }) => {
+    const worths = {
+        total: kind === "solar" ? 100 : 95,
+        annular: 100,
+        partial: 60 + 30 * magnitude,
+        // The shading cannot be made out until well over half the Moon is in it
+        penumbral: 80 * (magnitude - 0.6)
+    };
+    return clamp(worths[subtype], 0, 100) * (0.7 + 0.3 * height(Math.max(0, altDeg)));
+};
+
+// By the verdict's tier: its worth, and the magnitude of a star that is as easy to see
+const AURORAS = {
+    high: { worth: 65, mag: 1.5 },
+    low: { worth: 60, mag: 3 },
+    faint: { worth: 45, mag: 3.5 },
+    camera: { worth: 28, mag: 3.5 }
+};
+
+/** Stronger odds and a storm, which is what brings it to rare places, both add. */
+export const auroraMerit = ({ tier, percent, stormLevel }, limitMag) => {
+    const { worth, mag } = AURORAS[tier];
+    return merit(worth + percent / 4 + 4 * stormLevel, { mag, altDeg: 90 }, limitMag);
+};

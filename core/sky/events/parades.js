@@ -4,7 +4,8 @@ import { HOUR, MINUTE } from "../../units.js";
 import { HORIZON_DEG, PLANETS, SUN_LEVELS, nightAt } from "../night.js";
 import { createEphemeris } from "./ephemeris.js";
 import { paradeMerit } from "./merit.js";
-import { eveningDate, findRuns, timesAcross } from "./runs.js";
+import { timesAcross } from "./pieces.js";
+import { eveningDate, findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
 // Between two looks a planet can graze the horizon unseen by 0.03 degrees at most

@@ -65,13 +65,3 @@ export const viewToCome = ({ views, time }, now) => {
     const left = views.filter((view) => view.end > now);
     return left.find((view) => view.time === time) ?? left[0] ?? null;
 };
-
-/** Evenly spaced times from a span's start to its end, at most `stepMs` apart. */
-export const timesAcross = ({ start, end }, stepMs) => {
-    const count = Math.max(1, Math.ceil((end - start) / stepMs));
-    const times = [];
-    for (let i = 0; i <= count; i++) {
-        times.push(Math.round(start + ((end - start) * i) / count));
-    }
-    return times;
-};

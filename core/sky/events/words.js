@@ -21,3 +21,10 @@ export const telescopeWords = (names) =>
     names.length === 0
         ? null
         : `${listNames(names)} ${names.length === 1 ? "needs" : "need"} a telescope`;
+
+/** A meteor rate no finer than it is known, such as "about 35 an hour". */
+export const rateWords = (perHour) => {
+    if (perHour < 0.75) return "under 1 an hour";
+    const step = perHour < 12.5 ? 1 : 5;
+    return `about ${Math.round(perHour / step) * step} an hour`;
+};

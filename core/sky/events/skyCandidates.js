@@ -1,0 +1,162 @@
+// A candidate for the top three is `{ id, kind, title, term, bodies, pieces }`. Each piece of
+// the night is `{ start, end, time, where, note, merit }`, with its merit under a clear sky.
+import { DAY } from "../../units.js";
+import { eclipseSeenFrom, eclipsesBetween } from "../eclipses/index.js";
+import { PLANETS, SUN_LEVELS, nightAt } from "../night.js";
+import { overlapSpans } from "../spans.js";
+import { conjunctionTitle, findConjunctions } from "./conjunctions.js";
+import {
+    conjunctionMerit,
+    eclipseMerit,
+    paradeMerit,
+    planetMerit,
+    showerMerit
+} from "./merit.js";
+import { meteorPieces } from "./meteorRates.js";
+import { findParades, paradePlanets, paradeTitle } from "./parades.js";
+import { piecesOf } from "./pieces.js";
+import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
+import { showersBetween } from "./showers.js";
+import { formatSeparation, rateWords, telescopeWords, whereWords } from "./words.js";
+
+/** Follows a track through `spans`. `judge(position, time)` gives each piece's merit and note. */
+export const piecesAlong = (track, spans, judge) =>
+    piecesOf(spans).map((piece) => {
+        const position = track.positionAt(piece.time);
+        return { ...piece, where: whereWords(position), ...judge(position, piece.time) };
+    });
+
+const viewIn = (night, { views }) =>
+    views.find(({ start }) => start >= night.start && start < night.end);
+
+const planetCandidate = (name, { night, seeing }) => {
+    const mag = magnitudeOf(name, night.midnight);
+    return {
+        id: `planet-${name.toLowerCase()}`,
+        kind: "planet",
+        title: name,
+        term: "planet",
+        bodies: [name],
+        pieces: piecesAlong(
+            night.body(name),
+            night.sunCurve.below(SUN_LEVELS.civil),
+            ({ altDeg }, time) => ({
+                merit: planetMerit({ name, mag, altDeg }, seeing.limitAt(time))
+            })
+        )
+    };
+};
+
+const conjunctionCandidate = (event, { night, seeing }) => {
+    const view = viewIn(night, event);
+    const { id, kind, bodies, mag, telescope } = event;
+    const { occultation, separationDeg } = view;
+    const note = [
+        !occultation && `${formatSeparation(separationDeg)} apart`,
+        telescopeWords(telescope)
+    ]
+        .filter(Boolean)
+        .join(". ");
+    const spans = occultation ? overlapSpans([occultation], [view]) : [view];
+    const pieces = piecesAlong(night.body(bodies[1]), spans, ({ altDeg }, time) => ({
+        note,
+        merit: conjunctionMerit({ ...view, bodies, mag, altDeg }, seeing.limitAt(time))
+    }));
+    const title = conjunctionTitle(bodies, view);
+    return { id, kind, title, term: "conjunction", bodies, pieces };
+};
+
+const paradeCandidate = (event, { night, seeing }) => {
+    const view = viewIn(night, event);
+    const planets = paradePlanets(view);
+    const bodies = view.planets.map(({ name }) => name);
+    const lead = planets.find(({ time }) => time === view.time);
+    const piece = {
+        start: view.start,
+        end: view.end,
+        time: view.time,
+        where: `across the sky, with ${lead.name} ${whereWords(lead)}`,
+        note: telescopeWords(bodies.filter(needsTelescope)),
+        merit: paradeMerit(planets, seeing.limitAt(view.time))
+    };
+    const { id, kind } = event;
+    return {
+        id,
+        kind,
+        title: paradeTitle(view),
+        term: "parade",
+        bodies,
+        pieces: [piece]
+    };
+};
+
+const showerCandidate = (shower, { night, seeing }) => ({
+    id: shower.id,
+    kind: "shower",
+    title: `${shower.name} meteor shower`,
+    term: "meteor-shower",
+    pieces: meteorPieces(shower, night, seeing).map((piece) => ({
+        ...piece,
+        where: `all over the sky, from a point ${whereWords(piece)}`,
+        note: `Under a clear sky, ${rateWords(piece.rate)}`,
+        merit: showerMerit(piece.rate)
+    }))
+});
+
+const eclipseCandidate = ({ id, kind }, seen) => ({
+    id,
+    kind: "eclipse",
+    title: seen.title,
+    term: `${kind}-eclipse`,
+    pieces: [
+        {
+            start: seen.start,
+            end: seen.end,
+            time: seen.peak,
+            where: whereWords(seen),
+            note:
+                kind === "solar" ? "Never look at the Sun without eclipse glasses" : null,
+            merit: eclipseMerit(kind, seen)
+        }
+    ]
+});
+
+/**
+ * A generator that returns what the night holding `time` offers without any feed:
+ * `{ night, seeing, candidates }`, for `topEvents`. It holds for the whole night.
+ */
+export function* surveyNight(place, time, { separationDeg, size } = {}) {
+    const night = nightAt(place, time);
+    const sky = { night, seeing: seeingOver(place, night) };
+    const candidates = [];
+
+    for (const name of PLANETS.filter((planet) => !needsTelescope(planet))) {
+        yield;
+        candidates.push(planetCandidate(name, sky));
+    }
+    for (const shower of showersBetween(night.start, night.end)) {
+        yield;
+        candidates.push(showerCandidate(shower, sky));
+    }
+    for (const [search, toCandidate] of [
+        [findConjunctions, conjunctionCandidate],
+        [findParades, paradeCandidate]
+    ]) {
+        const events = yield* search(place, night.start, {
+            separationDeg,
+            size,
+            days: 1
+        });
+        for (const event of events.filter((each) => viewIn(night, each))) {
+            candidates.push(toCandidate(event, sky));
+        }
+    }
+
+    // "Tonight" is asked from dawn on, so an eclipse of that morning belongs to it
+    yield;
+    for (const eclipse of eclipsesBetween(night.start - DAY, night.end + DAY)) {
+        const seen = eclipseSeenFrom(eclipse, place);
+        if (seen?.start < night.end) candidates.push(eclipseCandidate(eclipse, seen));
+    }
+    return { ...sky, candidates };
+}
