@@ -1,0 +1,29 @@
+import PlacePrompt from "@/components/Common/PlacePrompt";
+import Section from "@/components/Common/Section";
+import useSkyEvents from "@/hooks/useSkyEvents";
+
+import ConjunctionRow from "./ConjunctionRow";
+import EventRows from "./EventRows";
+import RuleLine from "./RuleLine";
+
+const ConjunctionList = ({ place }) => {
+    const search = useSkyEvents("conjunction", place);
+    if (!place) {
+        return <PlacePrompt detail="Which pairs you can see depends on where you are." />;
+    }
+
+    return (
+        <Section title="Conjunctions" term="conjunction" testID="conjunction-list">
+            <RuleLine>
+                {`Within ${search.threshold}°, as seen from ${place.name}`}
+            </RuleLine>
+            <EventRows
+                search={search}
+                Row={ConjunctionRow}
+                empty="No pair comes that close in a dark sky here in the next 12 months. Try a wider separation."
+            />
+        </Section>
+    );
+};
+
+export default ConjunctionList;

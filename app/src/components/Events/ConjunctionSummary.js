@@ -1,0 +1,27 @@
+import { formatSeparation, telescopeWords } from "@aurora/core";
+
+import useTimeFormat from "@/hooks/useTimeFormat";
+import { dateSpan, fullTime } from "@/utils/eventText";
+
+import EventHeading from "./EventHeading";
+
+const ConjunctionSummary = ({ event, place }) => {
+    const format = useTimeFormat();
+    const { title, start, end, views, closest, telescope } = event;
+    return (
+        <EventHeading
+            title={title}
+            term="conjunction"
+            lines={[
+                views.length > 1
+                    ? `Seen from ${place.name}, ${dateSpan(start, end, format)}.`
+                    : `Seen from ${place.name} for one night.`,
+                closest &&
+                    `Closest, at ${formatSeparation(closest.separationDeg)}, on ${fullTime(closest.time, format)}, whether or not they are in view then.`,
+                telescope.length > 0 && `${telescopeWords(telescope)}.`
+            ]}
+        />
+    );
+};
+
+export default ConjunctionSummary;

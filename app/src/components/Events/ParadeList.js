@@ -1,0 +1,29 @@
+import PlacePrompt from "@/components/Common/PlacePrompt";
+import Section from "@/components/Common/Section";
+import useSkyEvents from "@/hooks/useSkyEvents";
+
+import EventRows from "./EventRows";
+import ParadeRow from "./ParadeRow";
+import RuleLine from "./RuleLine";
+
+const ParadeList = ({ place }) => {
+    const search = useSkyEvents("parade", place);
+    if (!place) {
+        return <PlacePrompt detail="Which planets are up depends on where you are." />;
+    }
+
+    return (
+        <Section title="Planet parades" term="parade" testID="parade-list">
+            <RuleLine>
+                {`${search.threshold} or more planets, as seen from ${place.name}`}
+            </RuleLine>
+            <EventRows
+                search={search}
+                Row={ParadeRow}
+                empty="That many are never up in one dusk or dawn here in the next 12 months. Try fewer planets."
+            />
+        </Section>
+    );
+};
+
+export default ParadeList;

@@ -1,0 +1,56 @@
+import { MINUTE, formatSeparation, rateWords } from "@aurora/core";
+
+import { formatPercent } from "./units";
+
+const SHORT_MS = 30 * MINUTE;
+
+/** When to look tonight, such as "21:40–01:00, best at 23:10" or "Now until 01:00". */
+export const lookTimes = ({ start, end, time }, now, format) => {
+    const span =
+        start <= now ? `Now until ${format.time(end)}` : format.range(start, end);
+    return end - start > SHORT_MS && time > now
+        ? `${span}, best at ${format.time(time)}`
+        : span;
+};
+
+/** "Sat 23 Jan, 18:58–02:33" */
+export const datedRange = ({ start, end }, format) =>
+    `${format.date(start)}, ${format.range(start, end)}`;
+
+/** "17 Jan to 28 Mar 2027" */
+export const dateSpan = (start, end, format) => {
+    const sameYear = format.date(start, "YYYY") === format.date(end, "YYYY");
+    return `${format.date(start, sameYear ? "D MMM" : "D MMM YYYY")} to ${format.date(end, "D MMM YYYY")}`;
+};
+
+/** "Sat 23 Jan 2027, 22:17" */
+export const fullTime = (time, format) => format.time(time, "ddd D MMM YYYY, HH:mm");
+
+/** "1.8° apart", or what happens instead when the Moon is in the way. */
+export const apartWords = ({ separationDeg, occultation }) =>
+    occultation ? "Behind the Moon" : `${formatSeparation(separationDeg)} apart`;
+
+/** "32° up", or "below the horizon". */
+export const heightWords = (altDeg) =>
+    altDeg < -1 ? "below the horizon" : `${Math.max(0, Math.round(altDeg))}° up`;
+
+const HIDDEN = {
+    daylight: "Not seen from here: the sky never gets dark",
+    horizon: "Not seen from here: the radiant is down all night"
+};
+
+/** What a shower comes to at the place. */
+export const showerRate = ({ best, hidden }) =>
+    best ? `Expect ${rateWords(best.rate)}` : HIDDEN[hidden];
+
+const INTERFERENCE = {
+    none: "no interference",
+    some: "some interference",
+    strong: "strong interference"
+};
+
+/** "62% lit, some interference" */
+export const moonWords = ({ illumination, interference }) =>
+    [`${formatPercent(illumination * 100)} lit`, INTERFERENCE[interference]]
+        .filter(Boolean)
+        .join(", ");
