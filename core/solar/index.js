@@ -1,4 +1,5 @@
 export { SOLAR_CHANNELS } from "./channels.js";
+export { AU_KM, angleFromEarth, cmeJourney, cmeOutcome } from "./cme.js";
 export { CYCLE, cycleProgress } from "./cycle.js";
 export {
     FLARE_LETTERS,

@@ -1,8 +1,9 @@
 import { scaleLinear, scaleLog } from "d3-scale";
-import { useMemo, useState } from "react";
+import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
+import useCardWidth from "@/hooks/useCardWidth";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import { space } from "@/theme";
 
@@ -14,9 +15,6 @@ import TimeAxis from "./ChartParts/TimeAxis";
 import ValueAxis from "./ChartParts/ValueAxis";
 
 const MARGIN = { top: 16, right: 6, bottom: 22, left: 34 };
-
-// A card's inside on a common phone, until the real width has been measured
-const USUAL_WIDTH = 326;
 
 /**
  * The one chart: values against time, from `from` to `to`, as a line or as bars.
@@ -43,7 +41,7 @@ const Chart = ({
     height = 150,
     testID
 }) => {
-    const [width, setWidth] = useState(USUAL_WIDTH);
+    const [width, measure] = useCardWidth();
     const format = useTimeFormat();
 
     const x = useMemo(
@@ -56,9 +54,6 @@ const Chart = ({
         return axis.ticks ? scale : scale.nice(4);
     }, [axis, height]);
 
-    // A screen that is out of view measures 0
-    const measure = ({ nativeEvent: { layout } }) =>
-        layout.width && setWidth(layout.width);
     const zones = new Set([format.zoneName(from), format.zoneName(to)]);
 
     return (
@@ -89,4 +84,4 @@ const styles = StyleSheet.create({
     plot: { overflow: "hidden" }
 });
 
-export default Chart;
+export default memo(Chart);

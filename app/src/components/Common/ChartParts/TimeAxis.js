@@ -7,7 +7,8 @@ import { colors } from "@/theme";
 
 import ChartLabel from "./ChartLabel";
 
-const STEP_HOURS = [1, 2, 3, 6, 12];
+// The steps that d3 has ticks for
+const STEP_HOURS = [1, 3, 6, 12];
 const LABEL_ROOM = 42;
 const HALF_LABEL = 10;
 

@@ -1,0 +1,68 @@
+import { angleFromEarth } from "@aurora/core";
+import { View } from "react-native";
+
+import AppText from "@/components/Common/AppText";
+import FactRow from "@/components/Common/FactRow";
+import Section from "@/components/Common/Section";
+import Term from "@/components/Common/Term";
+import useNow from "@/hooks/useNow";
+import useTimeFormat from "@/hooks/useTimeFormat";
+import useUnitFormat from "@/hooks/useUnitFormat";
+import { arrivalText, cmeExplanation, cmeTitle, orDash } from "@/utils/solarText";
+
+import Footnote from "../Footnote";
+import Orrery from "./Orrery";
+
+const CmeDetails = ({ cme }) => {
+    const format = useTimeFormat();
+    const units = useUnitFormat();
+    const arrival = arrivalText(cme, useNow(), format);
+
+    return (
+        <>
+            <View testID="cme-outcome">
+                <Term term="cme" variant="headlineSmall" role="heading" aria-level={2}>
+                    {cmeTitle(cme)}
+                </Term>
+                {arrival && (
+                    <AppText variant="titleMedium" tone="accent">
+                        {arrival}
+                    </AppText>
+                )}
+                <AppText tone="muted">{cmeExplanation(cme)}</AppText>
+            </View>
+            <Orrery cme={cme} />
+            <Section>
+                <FactRow label="Left the Sun" value={format.dateTime(cme.startTime)} />
+                <FactRow
+                    label="Speed at launch"
+                    value={orDash(cme.speedKms, units.speed)}
+                />
+                <FactRow
+                    label="Direction"
+                    term="half-angle"
+                    value={orDash(
+                        angleFromEarth(cme),
+                        (deg) => `${Math.round(deg)}° from Earth`
+                    )}
+                    detail={
+                        cme.halfAngleDeg && `${Math.round(2 * cme.halfAngleDeg)}° wide`
+                    }
+                />
+                {cme.kpRange && (
+                    <FactRow
+                        label="Predicted Kp"
+                        term="kp"
+                        value={[...new Set(cme.kpRange)].join(" to ")}
+                    />
+                )}
+                <Footnote>
+                    Research estimates from NASA CCMC (DONKI). The official forecast is
+                    from NOAA.
+                </Footnote>
+            </Section>
+        </>
+    );
+};
+
+export default CmeDetails;

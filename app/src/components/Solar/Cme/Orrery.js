@@ -1,0 +1,50 @@
+import { cmeJourney } from "@aurora/core";
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import Placeholder from "@/components/Common/Placeholder";
+import useTimeFormat from "@/hooks/useTimeFormat";
+import useUnitFormat from "@/hooks/useUnitFormat";
+import { orreryPage } from "@/utils/orreryPage";
+import { shellCaption } from "@/utils/solarText";
+
+import Footnote from "../Footnote";
+import PageView from "./PageView";
+
+const Orrery = ({ cme }) => {
+    const format = useTimeFormat();
+    const units = useUnitFormat();
+    // A ticking clock would reload the page under the user's finger
+    const [now] = useState(Date.now);
+
+    const journey = useMemo(() => cmeJourney(cme, now), [cme, now]);
+    const html = useMemo(
+        () => journey && orreryPage(journey, format, units),
+        [journey, format, units]
+    );
+    if (!journey) {
+        return (
+            <Placeholder>
+                It has not been measured yet, so it cannot be drawn.
+            </Placeholder>
+        );
+    }
+
+    return (
+        <>
+            <View style={styles.page}>
+                <PageView title="CME orrery" html={html} />
+            </View>
+            <Footnote>
+                {shellCaption(journey)} Drag to turn the view. The Sun and Earth are not
+                to scale.
+            </Footnote>
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    page: { height: 420 }
+});
+
+export default Orrery;

@@ -1,0 +1,65 @@
+import { cmeOutcome } from "@aurora/core";
+import { router } from "expo-router";
+import partition from "lodash/partition";
+
+import FeedSection from "@/components/Common/FeedSection";
+import ListRow from "@/components/Common/ListRow";
+import useNow from "@/hooks/useNow";
+import useTimeFormat from "@/hooks/useTimeFormat";
+import useUnitFormat from "@/hooks/useUnitFormat";
+import { arrivalText, cmeTitle } from "@/utils/solarText";
+
+import Footnote from "./Footnote";
+import ShortList from "./ShortList";
+
+const isEarthward = (cme) => !["miss", "unknown"].includes(cmeOutcome(cme));
+
+const CmeList = ({ feeds, keys }) => {
+    const now = useNow();
+    const format = useTimeFormat();
+    const units = useUnitFormat();
+    const cmes = [...(feeds.data.cmes ?? [])].reverse();
+    const [earthward, others] = partition(cmes, isEarthward);
+
+    const renderCme = (cme) => (
+        <ListRow
+            key={cme.id}
+            testID="cme"
+            title={cmeTitle(cme)}
+            lines={[
+                arrivalText(cme, now, format),
+                `Left ${format.dateTime(cme.startTime)}`
+            ]}
+            value={cme.speedKms === null ? undefined : units.speed(cme.speedKms)}
+            onPress={() => router.push(`/cme/${encodeURIComponent(cme.id)}`)}
+        />
+    );
+
+    return (
+        <FeedSection
+            title="CMEs"
+            term="cme"
+            feeds={feeds}
+            keys={keys}
+            empty={cmes.length === 0 && "No CMEs were recorded in 7 days."}
+            testID="cme-list"
+        >
+            {() => (
+                <>
+                    <Footnote>
+                        {cmes.length} in 7 days, {earthward.length || "none"} known to be
+                        towards Earth. From NASA CCMC (DONKI).
+                    </Footnote>
+                    <ShortList
+                        items={[...earthward, ...others]}
+                        count={Math.max(3, earthward.length)}
+                        noun="CMEs"
+                        renderItem={renderCme}
+                    />
+                </>
+            )}
+        </FeedSection>
+    );
+};
+
+export default CmeList;

@@ -1,0 +1,40 @@
+import FeedSection from "@/components/Common/FeedSection";
+import { formatCalendarDate } from "@/utils/time";
+import { formatPercent } from "@/utils/units";
+
+import Footnote from "./Footnote";
+import OddsRow from "./OddsRow";
+
+const CLASSES = { C: "C, small", M: "M, medium", X: "X, large" };
+const DAYS = ["Day 1", "Day 2", "Day 3"];
+
+const FlareOdds = ({ feeds, keys }) => {
+    const odds = feeds.data.flareOdds?.at(-1);
+    return (
+        <FeedSection
+            title="Flare chances"
+            term="flare-odds"
+            feeds={feeds}
+            keys={keys}
+            testID="flare-odds"
+        >
+            {() => (
+                <>
+                    <OddsRow name="Class" cells={DAYS} isHeader />
+                    {Object.entries(CLASSES).map(([letter, name]) => (
+                        <OddsRow
+                            key={letter}
+                            name={name}
+                            cells={odds[letter].map(formatPercent)}
+                        />
+                    ))}
+                    <Footnote>
+                        From the NOAA forecast of {formatCalendarDate(odds.time)}.
+                    </Footnote>
+                </>
+            )}
+        </FeedSection>
+    );
+};
+
+export default FlareOdds;

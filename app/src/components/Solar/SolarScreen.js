@@ -1,0 +1,55 @@
+import { SOLAR_CHANNELS } from "@aurora/core";
+
+import Screen from "@/components/Common/Screen";
+import useFeeds from "@/hooks/useFeeds";
+
+import CmeList from "./CmeList";
+import CoronalHoles from "./CoronalHoles";
+import FlareLog from "./FlareLog";
+import FlareOdds from "./FlareOdds";
+import ImageCarousel from "./ImageCarousel";
+import Scales from "./Scales";
+import SolarCycle from "./SolarCycle";
+import SolarWind from "./SolarWind";
+import StreamList from "./StreamList";
+import XrayFlux from "./XrayFlux";
+
+// Each card with the feeds that it shows. What bears on tonight comes first.
+const CARDS = [
+    { Card: Scales, keys: ["scales"] },
+    { Card: ImageCarousel, keys: Object.keys(SOLAR_CHANNELS) },
+    { Card: SolarWind, keys: ["wind"] },
+    { Card: CmeList, keys: ["cmes"] },
+    { Card: CoronalHoles, keys: ["discussion"] },
+    { Card: StreamList, keys: ["streams"] },
+    { Card: XrayFlux, keys: ["xray"] },
+    { Card: FlareOdds, keys: ["flareOdds"] },
+    { Card: FlareLog, keys: ["flares", "flareLatest"] },
+    {
+        Card: SolarCycle,
+        keys: ["sunspots", "radioFlux", "cycleObserved", "cyclePredicted"]
+    }
+];
+
+const SolarScreen = () => {
+    const feeds = useFeeds(CARDS.flatMap((card) => card.keys));
+    return (
+        <Screen
+            testID="solar"
+            feeds={feeds}
+            // As a list, the cards below the fold are drawn after the first paint
+            list={{
+                data: CARDS,
+                keyExtractor: ({ keys }) => keys[0],
+                renderItem: ({ item: { Card, keys } }) => (
+                    <Card feeds={feeds} keys={keys} />
+                ),
+                initialNumToRender: 2,
+                maxToRenderPerBatch: 2,
+                removeClippedSubviews: false
+            }}
+        />
+    );
+};
+
+export default SolarScreen;

@@ -1,0 +1,39 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+
+import { savedImage } from "@/utils/imageCache";
+import { logProblem } from "@/utils/log";
+import { downloadFrame, needsDownload } from "@/utils/solarImages";
+
+/**
+ * A channel's saved SolarImage at once, then its newest `frame` when that has been downloaded:
+ * `{ image, failed, retry }`. After a failure, `image` is still the saved one.
+ */
+const useSolarImage = (channel, frame, inView) => {
+    const [image, setImage] = useState(null);
+    const [failed, setFailed] = useState(false);
+
+    const update = useCallback(async () => {
+        setFailed(false);
+        try {
+            const saved = await savedImage(channel);
+            setImage(saved);
+            if (needsDownload(frame, saved, inView)) {
+                setImage(await downloadFrame(channel, frame));
+            }
+        } catch (error) {
+            logProblem(`The ${channel} image did not load`, error);
+            setFailed(true);
+        }
+    }, [channel, frame, inView]);
+
+    useFocusEffect(
+        useCallback(() => {
+            update();
+        }, [update])
+    );
+
+    return { image, failed, retry: update };
+};
+
+export default useSolarImage;
