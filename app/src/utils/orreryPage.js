@@ -25,7 +25,8 @@ button:active { opacity: 0.55 }`;
 const MARKERS = `
 <g id="sun"><circle r="16" fill="${colors.warning}" opacity="0.2"/>
 <circle r="9" fill="${colors.warning}"/><text y="30">Sun</text></g>
-<g id="earth"><circle r="5" fill="${colors.blue}"/><text id="earth-label" y="22"></text></g>`;
+<g id="earth"><circle r="5" fill="${colors.blue}"/>
+<text y="22">Earth</text><text id="earth-note" y="37"></text></g>`;
 
 /**
  * The whole orrery page for a `cmeJourney`, which asks nothing of the network. Its times and

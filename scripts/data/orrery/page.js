@@ -23,7 +23,7 @@ const marker = (id, position) => {
     return object;
 };
 
-const [view, slider, earthLabel] = ["view", "slider", "earth-label"].map(byId);
+const [view, slider, earthNote] = ["view", "slider", "earth-note"].map(byId);
 const shell = createShell(journey);
 const scene = new Scene().add(
     ring(Math.PI / 2, colors.orbit, 0.8),
@@ -47,8 +47,10 @@ const draw = () => {
     if (clientWidth === 0 || clientHeight === 0) return;
     renderer.setSize(clientWidth, clientHeight);
     camera.aspect = clientWidth / clientHeight;
-    camera.zoom = Math.min(1, camera.aspect);
+    camera.zoom = Math.min(1, camera.aspect / 1.15);
     camera.updateProjectionMatrix();
+    // The renderer places the markers by this matrix before it updates it
+    camera.updateMatrixWorld();
     renderer.render(scene, camera);
 };
 
@@ -69,7 +71,7 @@ const showStep = (index) => {
     byId("time").textContent = time;
     byId("distance").textContent = distance;
     const reached = journey.arrivalStep !== null && hasReachedEarth();
-    earthLabel.textContent = reached ? "Earth, reached" : "Earth";
+    earthNote.textContent = reached ? "reached" : "";
     draw();
 };
 

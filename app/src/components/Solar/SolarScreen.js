@@ -5,6 +5,7 @@ import useFeeds from "@/hooks/useFeeds";
 
 import CmeList from "./CmeList";
 import CoronalHoles from "./CoronalHoles";
+import FeedCard from "./FeedCard";
 import FlareLog from "./FlareLog";
 import FlareOdds from "./FlareOdds";
 import ImageCarousel from "./ImageCarousel";
@@ -41,11 +42,9 @@ const SolarScreen = () => {
             list={{
                 data: CARDS,
                 keyExtractor: ({ keys }) => keys[0],
-                renderItem: ({ item: { Card, keys } }) => (
-                    <Card feeds={feeds} keys={keys} />
-                ),
+                renderItem: ({ item }) => <FeedCard {...item} feeds={feeds} />,
                 initialNumToRender: 2,
-                maxToRenderPerBatch: 2,
+                maxToRenderPerBatch: 1,
                 removeClippedSubviews: false
             }}
         />
