@@ -1,5 +1,7 @@
-import { EARTH_RADIUS_KM } from "./elements.js";
+import { RAD, wrap180 } from "../../units.js";
+import { EARTH_RADIUS_KM, hourAngle } from "./elements.js";
 import { groundPassage, shadowFrame } from "./ground.js";
+import { lunarPhases } from "./lunarPhases.js";
 import { solarPhases } from "./solarPhases.js";
 
 /** The width of the umbra's track: its diameter, stretched by the slope of the ground. */
@@ -12,12 +14,7 @@ const pathWidthKm = (frame, point) => {
     );
 };
 
-/**
- * A solar eclipse where its axis comes closest to the Earth's centre: `{ lat, lon, magnitude,
- * central, centralMs, widthKm }`. As in the catalogues, a central eclipse's magnitude is the
- * ratio of the Moon's diameter to the Sun's, and a path with one edge off the Earth has no width.
- */
-export const greatestSolarEclipse = (eclipse) => {
+const greatestSolar = (eclipse) => {
     const frame = shadowFrame(eclipse, eclipse.greatestAt);
     const lands = (side) => groundPassage(eclipse, side).miss < 0;
     const central = lands(0);
@@ -28,8 +25,27 @@ export const greatestSolarEclipse = (eclipse) => {
     return {
         ...place,
         magnitude: central ? cover.diameterRatio : cover.magnitude,
-        central,
         centralMs: central ? phases[1].end - phases[1].start : null,
         widthKm: lands(-1) && lands(1) ? pathWidthKm(frame, point) : null
     };
 };
+
+const greatestLunar = (eclipse) => {
+    const { max, phases, coverAt } = lunarPhases(eclipse);
+    const total = phases.find(({ subtype }) => subtype === "total");
+    return {
+        lat: eclipse.besselian.d[0],
+        lon: wrap180(-hourAngle(eclipse, 0, 0) / RAD),
+        magnitude: coverAt(max).magnitude,
+        centralMs: total ? total.end - total.start : null,
+        widthKm: null
+    };
+};
+
+/**
+ * An eclipse at its greatest: `{ lat, lon, magnitude, centralMs, widthKm }`. The place is the one
+ * nearest the shadow's axis, or under the Moon. As in the catalogues, a central solar eclipse's
+ * magnitude is the ratio of the two diameters, and a path with an edge off the Earth has no width.
+ */
+export const greatestEclipse = (eclipse) =>
+    eclipse.kind === "solar" ? greatestSolar(eclipse) : greatestLunar(eclipse);

@@ -1,8 +1,12 @@
+export { greatestEclipse } from "./greatest.js";
+export { eclipsesFrom, surveyEclipses } from "./list.js";
 export { eclipseSeenFrom, solarEclipseAt } from "./local.js";
+export { findEclipseMap } from "./map.js";
 export {
     ECLIPSE_YEARS,
     eclipseById,
     eclipsesBetween,
     parseEclipseYear
 } from "./table.js";
-export { eclipseTitle } from "./words.js";
+export { eclipseTimeDoubt, eclipseTimeline } from "./timeline.js";
+export { eclipseSummary, eclipseTitle, eclipsedBody, obscurationText } from "./words.js";

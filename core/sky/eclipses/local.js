@@ -14,7 +14,7 @@ export const circumstances = (eclipse, place) => {
         eclipse.kind === "solar" ? solarPhases(eclipse, place) : lunarPhases(eclipse);
     const { positionAt, upDuring } = bodyOver(eclipse, place);
     const up = phases.length > 0 ? upDuring(phases[0]) : [];
-    return { max, phases, coverAt, positionAt, up };
+    return { max, phases, coverAt, positionAt, upDuring, up };
 };
 
 const NO_ECLIPSE = {

@@ -43,7 +43,7 @@ const outermostSide = (eclipse, edge) => {
 
 /**
  * The ground from which a solar eclipse is total or annular at its maximum with the Sun up:
- * `{ area, centralLine }` in GeoJSON, or null for a partial eclipse. A non-central eclipse has
+ * `{ path, centralLine }` in GeoJSON, or null for a partial eclipse. A non-central eclipse has
  * no line. The ring is clockwise on the sphere, so 180° and the poles need no cuts.
  * It is a generator, so that callers can pause.
  */
@@ -70,7 +70,7 @@ export function* findEclipsePath(eclipse) {
     ];
     const axisSpan = groundPassage(eclipse, 0).span();
     return {
-        area: { type: "Polygon", coordinates: [[...ring, ring[0]]] },
+        path: { type: "Polygon", coordinates: [[...ring, ring[0]]] },
         centralLine: axisSpan && {
             type: "LineString",
             coordinates: yield* track(eclipse, 0, axisSpan)

@@ -1,0 +1,48 @@
+import clamp from "lodash/clamp.js";
+
+import { spanTotal } from "../spans.js";
+import { greatestEclipse } from "./greatest.js";
+import { bodyOver } from "./horizon.js";
+import { circumstances } from "./local.js";
+import { lunarPhases } from "./lunarPhases.js";
+import { findEclipsePath } from "./path.js";
+import { traceRegion } from "./traceRegion.js";
+
+// Enough of the world to tell where a small region is, and the most that a map shows
+const FOCUS_DEG = [40, 90];
+
+const focusOn = ({ lat, lon }, { reachDeg }) => ({
+    lat,
+    lon,
+    radiusDeg: clamp(reachDeg, ...FOCUS_DEG)
+});
+
+function* solarMap(eclipse) {
+    const centre = greatestEclipse(eclipse);
+    const path = yield* findEclipsePath(eclipse);
+    const some = yield* traceRegion(
+        (place) => circumstances(eclipse, place).up.length > 0,
+        centre
+    );
+    return { focus: focusOn(centre, some), some: some.geometry, ...path };
+}
+
+function* lunarMap(eclipse) {
+    const underMoon = greatestEclipse(eclipse);
+    const [whole] = lunarPhases(eclipse).phases;
+    const upMs = (place) => spanTotal(bodyOver(eclipse, place).upDuring(whole));
+    const some = yield* traceRegion((place) => upMs(place) > 0, underMoon);
+    const all = yield* traceRegion(
+        (place) => upMs(place) === whole.end - whole.start,
+        underMoon
+    );
+    return { focus: focusOn(underMoon, some), some: some.geometry, all: all.geometry };
+}
+
+/**
+ * A search for an eclipse's map: the `focus` to show, and GeoJSON shapes. `some` is the region
+ * that sees any of it. A lunar eclipse adds `all`, which sees it from start to finish, and a
+ * solar one adds what `findEclipsePath` gives.
+ */
+export const findEclipseMap = (eclipse) =>
+    eclipse.kind === "solar" ? solarMap(eclipse) : lunarMap(eclipse);
