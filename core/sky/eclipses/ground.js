@@ -50,25 +50,29 @@ export const shadowFrame = (eclipse, time) => {
         return point;
     };
 
+    // The Earth's flattening tilts the plane of its limb, where the Sun is on the horizon
+    const limbZeta = -axis[1] * sinD * cosD * (1 / POLAR_SQUARED - 1);
+
     return {
         velocityOver,
         umbraAt,
-        /** The point on a `side` of the umbra, from -1 to 1, level with the Earth's centre. */
-        level: (side) => abreast(side, 0),
+        /** The point on a `side` of the umbra, from -1 to 1, level with the Earth's limb. */
+        level: (side) => abreast(side, limbZeta),
         /** A point's distance from the Earth's centre, where the surface is at 1. */
         distanceOf: (point) => Math.hypot(...onSphere(point)),
         /** The point on the day side of the surface that is on a `side` of the umbra. */
         surface: (side) => {
             // Such points lie on a line that is nearly straight, so chords of it converge fast
-            const from = onSphere(abreast(side, 0));
+            const from = onSphere(abreast(side, limbZeta));
             const depth = Math.max(0, 1 - dot(from, from));
-            let zeta = 1;
-            for (let round = 0; round < 3 && zeta > 0; round++) {
-                const chord = onSphere(abreast(side, zeta)).map((to, i) => to - from[i]);
+            let height = 1;
+            for (let round = 0; round < 3 && height > 0; round++) {
+                const to = onSphere(abreast(side, limbZeta + height));
+                const chord = to.map((part, i) => part - from[i]);
                 const [a, b] = [dot(chord, chord), dot(from, chord)];
-                zeta *= (Math.sqrt(b * b + a * depth) - b) / a;
+                height *= (Math.sqrt(b * b + a * depth) - b) / a;
             }
-            return abreast(side, zeta);
+            return abreast(side, limbZeta + height);
         },
         /** The `{ lat, lon }` of the surface in a point's direction. */
         placeOf: (point) => {

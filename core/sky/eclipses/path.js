@@ -2,7 +2,7 @@ import range from "lodash/range.js";
 
 import { groundPassage, shadowFrame } from "./ground.js";
 
-// About 100 km a step along the longest path, which keeps a chord within 2 km of the curve
+// About 100 km a step along the longest path, which keeps a chord within a few km of the curve
 const TRACK_STEPS = 160;
 const END_STEPS = 16;
 
@@ -24,7 +24,9 @@ const positionOf = (eclipse, time, side, where) => {
 /** The ground track of one side of the umbra, from sunrise to sunset. */
 function* track(eclipse, side, { start, end }) {
     const line = [positionOf(eclipse, start, side, "level")];
-    for (const time of eased(start, end, TRACK_STEPS).slice(1, -1)) {
+    // A side that only grazes the Earth stays on the limb
+    const steps = Number.isInteger(side) ? TRACK_STEPS : 1;
+    for (const time of eased(start, end, steps).slice(1, -1)) {
         line.push(positionOf(eclipse, time, side, "surface"));
         yield;
     }
