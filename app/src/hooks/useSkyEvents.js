@@ -27,8 +27,7 @@ const useSkyEvents = (kind, place) => {
         place ? `events:${kind}:${placeKey(place)}:${from}:${threshold}` : null,
         () => SEARCHES[kind](place, from, threshold)
     );
-    const events =
-        result?.filter((event) => (event.end ?? event.activeEnd) > now) ?? null;
+    const events = result?.filter((event) => event.end > now) ?? null;
     return { events, failed, threshold, now };
 };
 

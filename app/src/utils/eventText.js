@@ -44,7 +44,7 @@ export const showerRate = ({ best, hidden }) =>
     best ? `Expect ${rateWords(best.rate)}` : HIDDEN[hidden];
 
 const INTERFERENCE = {
-    none: "no interference",
+    none: "little or no interference",
     some: "some interference",
     strong: "strong interference"
 };

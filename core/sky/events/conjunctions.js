@@ -3,9 +3,16 @@ import minBy from "lodash/minBy.js";
 
 import { DAY, HOUR, MINUTE, RAD } from "../../units.js";
 import { sampleCurve } from "../crossings.js";
-import { PLANETS, nightAt } from "../night.js";
+import { PLANETS, SUN_LEVELS, nightAt } from "../night.js";
 import { overlapSpans } from "../spans.js";
-import { createEphemeris, degreesOfGap, gapBetween, gapOfDegrees } from "./ephemeris.js";
+import {
+    createEphemeris,
+    degreesOfGap,
+    gapBetween,
+    gapOfDegrees,
+    loadEphemeris,
+    searchedNight
+} from "./ephemeris.js";
 import { conjunctionMerit } from "./merit.js";
 import { timesAcross } from "./pieces.js";
 import { eveningDate, findRuns } from "./runs.js";
@@ -54,6 +61,10 @@ const lookVector = (track, time) => {
     return { x: east, y: north, z: up };
 };
 
+/** The gap between two tracks as the place sees it, as a function of time. */
+export const gapAlong = (first, second) => (time) =>
+    gapBetween(lookVector(first, time), lookVector(second, time));
+
 /** The span for which the Moon covers the planet, if any of it falls in `spans`. */
 const occultationIn = (spans, gaps, moon) => {
     const { x, y, z } = lookVector(moon, gaps.lowest.time);
@@ -63,7 +74,7 @@ const occultationIn = (spans, gaps, moon) => {
 
 /** One night's view of a pair, with its best moment, or null if the rule is not met. */
 const pairView = (night, bodies, separationDeg, pathOf) => {
-    let spans = night.dark;
+    let spans = night.sunCurve.below(SUN_LEVELS.nautical);
     const tracks = [];
     for (const name of [bodies[1], bodies[0]]) {
         const track = night.track(pathOf(name), name === "Moon" ? 5 : 3);
@@ -72,14 +83,14 @@ const pairView = (night, bodies, separationDeg, pathOf) => {
         tracks.unshift(track);
     }
     const [first, second] = tracks;
-    const gapAt = (time) => gapBetween(lookVector(first, time), lookVector(second, time));
+    const gapAt = gapAlong(first, second);
     // Parallax turns the Moon's path twice a day at most
     const gaps = sampleCurve(gapAt, night.start, night.end, 3 * HOUR);
     spans = overlapSpans(spans, gaps.below(gapOfDegrees(separationDeg)));
     if (spans.length === 0) return null;
 
     const occultation = bodies[0] === "Moon" ? occultationIn(spans, gaps, first) : null;
-    const moments = spans
+    const moments = (occultation ? overlapSpans(spans, [occultation]) : spans)
         .flatMap((span) => timesAcross(span, 30 * MINUTE))
         .map((time) => ({
             time,
@@ -138,7 +149,7 @@ const conjunctionEvent = (place, { key, views }, pathOf) => {
  * and `azDeg` are the best moment of the whole run, which may be over already.
  */
 export function* findConjunctions(place, now, { separationDeg = 2, days = 365 } = {}) {
-    const pathOf = createEphemeris();
+    const pathOf = yield* loadEphemeris(["Sun", ...BODIES], now);
     const [moonGap, planetGap] = [MOON_REACH_DEG, PLANET_REACH_DEG].map((reach) =>
         gapOfDegrees(separationDeg + reach)
     );
@@ -152,7 +163,7 @@ export function* findConjunctions(place, now, { separationDeg = 2, days = 365 } 
             const bodies = PAIRS[key];
             const gap = gapBetween(atMidnight(bodies[0]), atMidnight(bodies[1]));
             if (gap > (bodies[0] === "Moon" ? moonGap : planetGap)) continue;
-            night ??= nightAt(place, start);
+            night ??= searchedNight(place, start, pathOf);
             const view = pairView(night, bodies, separationDeg, pathOf);
             if (view) views[key] = view;
         }

@@ -1,9 +1,10 @@
 import { GeoVector, Spherical, VectorFromSphere } from "astronomy-engine";
 
 import { DAY, RAD } from "../../units.js";
+import { skyOver } from "../track.js";
 
 // Days between computed positions, short enough to hold each body within 0.002 degrees
-const STEP_DAYS = { Moon: 1, Mercury: 3, Venus: 6, Mars: 8 };
+const STEP_DAYS = { Moon: 1, Mercury: 3, Venus: 6, Mars: 8, Sun: 8 };
 const OUTER_STEP_DAYS = 12;
 
 // Lagrange's denominators for six evenly spaced points
@@ -46,6 +47,25 @@ const interpolated = (name) => {
 export const createEphemeris = () => {
     const paths = {};
     return (name) => (paths[name] ??= interpolated(name));
+};
+
+/** The same, with a pause after the first positions of each of `bodies`, which cost the most. */
+export function* loadEphemeris(bodies, time) {
+    const pathOf = createEphemeris();
+    for (const name of bodies) {
+        pathOf(name)(time);
+        yield;
+    }
+    return pathOf;
+}
+
+/**
+ * The sky of the night that opens at `start`, with the Sun's altitude curve. It stands in for
+ * `nightAt` at a third of the cost, because the Sun too is interpolated.
+ */
+export const searchedNight = (place, start, pathOf) => {
+    const sky = skyOver(place, start, start + DAY);
+    return { ...sky, sunCurve: sky.track(pathOf("Sun")).altitudes() };
 };
 
 /** The track across a night's sky of a J2000 point among the stars. */

@@ -8,6 +8,9 @@ import { extinction, needsTelescope } from "./seeing.js";
 const BINOCULAR_MAG = 4;
 const CLEAR_OF_TREES_DEG = 25;
 
+/** From this altitude a planet counts in full towards a parade's merit. */
+export const PARADE_CLEAR_DEG = 7;
+
 const height = (altDeg) =>
     altDeg < 0 ? 0 : 0.5 + 0.5 * Math.min(1, altDeg / CLEAR_OF_TREES_DEG);
 
@@ -33,9 +36,11 @@ export const conjunctionMerit = (sight, limitMag) => {
 
 /** A parade is worth what the eye can pick out of it: two planets are nothing special. */
 export const paradeMerit = (planets, limitMag) => {
-    const seen = sumBy(planets, ({ name, mag, altDeg }) =>
-        needsTelescope(name) ? 0.1 : height(altDeg) * contrast(mag, altDeg, limitMag)
-    );
+    const seen = sumBy(planets, ({ name, mag, altDeg }) => {
+        if (needsTelescope(name)) return 0.1;
+        const clear = clamp(altDeg / PARADE_CLEAR_DEG, 0, 1);
+        return clear * Math.min(1, 2 * contrast(mag, altDeg, limitMag));
+    });
     return clamp(26 * (seen - 1.5), 0, 100);
 };
 

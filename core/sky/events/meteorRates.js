@@ -77,10 +77,13 @@ export const showerOutlook = (shower, place) => {
     );
     const seen = top?.rate > 0;
     const time = twoOClock(place, night);
+    const best = seen ? { ...top, ...stretchAround(top, pieces, "rate") } : null;
     return {
         ...shower,
+        // When there is nothing left to wait for
+        end: Math.max(shower.peakDate, best?.end ?? shower.peakDate),
         radiant: { time, ...radiantOver(night, shower).positionAt(time) },
-        best: seen ? { ...top, ...stretchAround(top, pieces, "rate") } : null,
+        best,
         hidden: seen ? null : top ? "horizon" : "daylight",
         moon: {
             ...seeing.moon.phaseAt(night.midnight),
@@ -101,5 +104,5 @@ export function* findShowers(place, now, { days = 365 } = {}) {
         yield;
         outlooks.push(showerOutlook(shower, place));
     }
-    return outlooks;
+    return outlooks.sort((a, b) => a.peakDate - b.peakDate);
 }

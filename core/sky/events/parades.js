@@ -2,15 +2,16 @@ import maxBy from "lodash/maxBy.js";
 
 import { HOUR, MINUTE } from "../../units.js";
 import { HORIZON_DEG, PLANETS, SUN_LEVELS, nightAt } from "../night.js";
-import { createEphemeris } from "./ephemeris.js";
-import { paradeMerit } from "./merit.js";
+import { loadEphemeris, searchedNight } from "./ephemeris.js";
+import { PARADE_CLEAR_DEG, paradeMerit } from "./merit.js";
 import { timesAcross } from "./pieces.js";
 import { eveningDate, findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
 // Between two looks a planet can graze the horizon unseen by 0.03 degrees at most
 const LOOK_STEP = 15 * MINUTE;
-const HIGH_ENOUGH_DEG = 15;
+// What each step into the dark adds to a moment's standing, as the fainter planets come out
+const DARKER_STEP = 0.2;
 const SLOT_NAMES = { dusk: "Evening", dawn: "Morning" };
 
 /**
@@ -30,7 +31,7 @@ const twilightSlots = (night) => {
 /** A point for each planet that is up, and up to one more for a bright one well clear of the horizon. */
 const standing = (name, altDeg) => {
     if (altDeg <= HORIZON_DEG) return 0;
-    const clear = Math.min(1, altDeg / HIGH_ENOUGH_DEG);
+    const clear = Math.min(1, altDeg / PARADE_CLEAR_DEG);
     return needsTelescope(name) ? 0.2 : 1 + clear;
 };
 
@@ -44,11 +45,10 @@ const slotView = (slot, tracks, size) => {
     }
     if (up.length < size) return null;
 
-    // Of two equal moments, the darker is better
     const standings = times.map((_, i) =>
         up.reduce(
             (sum, { name, altitudes }) => sum + standing(name, altitudes[i]),
-            (slot.slot === "dusk" ? i : times.length - 1 - i) / 100
+            (slot.slot === "dusk" ? i : times.length - 1 - i) * DARKER_STEP
         )
     );
     const best = standings.indexOf(Math.max(...standings));
@@ -107,9 +107,9 @@ const paradeEvent = (place, { key, views }) => {
  * may be over already, and `altDeg` and `azDeg` point at the brightest planet then.
  */
 export function* findParades(place, now, { size = 4, days = 365 } = {}) {
-    const pathOf = createEphemeris();
+    const pathOf = yield* loadEphemeris(["Sun", ...PLANETS], now);
     const viewsOn = (start, keys = Object.keys(SLOT_NAMES)) => {
-        const night = nightAt(place, start);
+        const night = searchedNight(place, start, pathOf);
         const slots = twilightSlots(night).filter(({ slot }) => keys.includes(slot));
         if (slots.length === 0) return {};
         // A straight line holds even Mercury within 0.03 degrees for a day

@@ -9,7 +9,7 @@ import { SUN_LEVELS, moonOver } from "../night.js";
 const PERFECT_MAG = 6.8;
 const MAG_PER_BORTLE = 0.35;
 const UNKNOWN_BORTLE = 4;
-const FULL_MOON_MAG = 2.5;
+const FULL_MOON_MAG = 2.2;
 const MOON_FULL_EFFECT_DEG = 20;
 const CIVIL_DUSK_MAG = 2;
 const MAG_PER_SUN_DEG = 0.5;

@@ -37,18 +37,16 @@ export const showerIn = (row, year) => {
     };
 };
 
-/** The showers that are active at some time from `start` to `end`, in order of peak. */
-export const showersBetween = (start, end) => {
-    const showers = [];
+/** Each shower that is active at some time from `start` to `end`, worked out as it is asked for. */
+export function* showersBetween(start, end) {
     const lastYear = new Date(end).getUTCFullYear() + 1;
     for (let year = new Date(start).getUTCFullYear(); year <= lastYear; year++) {
         for (const row of METEOR_SHOWERS) {
             const { activeStart, activeEnd } = activeIn(row, year);
-            if (activeEnd > start && activeStart < end) showers.push(showerIn(row, year));
+            if (activeEnd > start && activeStart < end) yield showerIn(row, year);
         }
     }
-    return showers.sort((a, b) => a.peakDate - b.peakDate);
-};
+}
 
 /** The shower with an id such as "shower-per-2027", or null. */
 export const showerById = (id) => {

@@ -4,7 +4,8 @@ import { DAY } from "../../units.js";
 import { eclipseSeenFrom, eclipsesBetween } from "../eclipses/index.js";
 import { PLANETS, SUN_LEVELS, nightAt } from "../night.js";
 import { overlapSpans } from "../spans.js";
-import { conjunctionTitle, findConjunctions } from "./conjunctions.js";
+import { conjunctionTitle, findConjunctions, gapAlong } from "./conjunctions.js";
+import { degreesOfGap } from "./ephemeris.js";
 import {
     conjunctionMerit,
     eclipseMerit,
@@ -50,18 +51,19 @@ const planetCandidate = (name, { night, seeing }) => {
 const conjunctionCandidate = (event, { night, seeing }) => {
     const view = viewIn(night, event);
     const { id, kind, bodies, mag, telescope } = event;
-    const { occultation, separationDeg } = view;
-    const note = [
-        !occultation && `${formatSeparation(separationDeg)} apart`,
-        telescopeWords(telescope)
-    ]
-        .filter(Boolean)
-        .join(". ");
+    const { occultation } = view;
+    const [first, second] = bodies.map(night.body);
+    const gapAt = gapAlong(first, second);
     const spans = occultation ? overlapSpans([occultation], [view]) : [view];
-    const pieces = piecesAlong(night.body(bodies[1]), spans, ({ altDeg }, time) => ({
-        note,
-        merit: conjunctionMerit({ ...view, bodies, mag, altDeg }, seeing.limitAt(time))
-    }));
+    const pieces = piecesAlong(second, spans, ({ altDeg }, time) => {
+        const separationDeg = degreesOfGap(gapAt(time));
+        const sight = { bodies, mag, altDeg, separationDeg, occultation };
+        const apart = !occultation && `${formatSeparation(separationDeg)} apart`;
+        return {
+            note: [apart, telescopeWords(telescope)].filter(Boolean).join(". "),
+            merit: conjunctionMerit(sight, seeing.limitAt(time))
+        };
+    });
     const title = conjunctionTitle(bodies, view);
     return { id, kind, title, term: "conjunction", bodies, pieces };
 };

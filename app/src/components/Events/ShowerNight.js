@@ -17,7 +17,7 @@ const ShowerNight = ({ shower, place }) => {
     const { best, radiant, moon } = outlook;
 
     return (
-        <Section title={`Best night from ${place.name}`}>
+        <Section title={`Peak night from ${place.name}`}>
             {best ? (
                 <>
                     <FactRow label="Watch" value={datedRange(best, format)} />
