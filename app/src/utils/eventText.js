@@ -5,10 +5,11 @@ import { formatPercent } from "./units";
 const SHORT_MS = 30 * MINUTE;
 
 /** When to look tonight, such as "21:40–01:00, best at 23:10" or "Now until 01:00". */
-export const lookTimes = ({ start, end, time }, now, format) => {
+export const lookTimes = ({ kind, start, end, time }, now, format) => {
     const span =
         start <= now ? `Now until ${format.time(end)}` : format.range(start, end);
-    return end - start > SHORT_MS && time > now
+    // Aurora comes in bursts that nobody can time
+    return kind !== "aurora" && end - start > SHORT_MS && time > now
         ? `${span}, best at ${format.time(time)}`
         : span;
 };

@@ -35,11 +35,11 @@ export const conjunctionMerit = (sight, limitMag) => {
 };
 
 /** A parade is worth what the eye can pick out of it: two planets are nothing special. */
-export const paradeMerit = (planets, limitMag) => {
-    const seen = sumBy(planets, ({ name, mag, altDeg }) => {
+export const paradeMerit = (planets, limitAt) => {
+    const seen = sumBy(planets, ({ name, mag, altDeg, time }) => {
         if (needsTelescope(name)) return 0.1;
         const clear = clamp(altDeg / PARADE_CLEAR_DEG, 0, 1);
-        return clear * Math.min(1, 2 * contrast(mag, altDeg, limitMag));
+        return clear * Math.min(1, 2 * contrast(mag, altDeg, limitAt(time)));
     });
     return clamp(26 * (seen - 1.5), 0, 100);
 };

@@ -12,6 +12,7 @@ import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 const LOOK_STEP = 15 * MINUTE;
 // What each step into the dark adds to a moment's standing, as the fainter planets come out
 const DARKER_STEP = 0.2;
+const IN_THE_MURK_DEG = 3;
 const SLOT_NAMES = { dusk: "Evening", dawn: "Morning" };
 
 /**
@@ -53,10 +54,10 @@ const slotView = (slot, tracks, size) => {
     );
     const best = standings.indexOf(Math.max(...standings));
     const planets = up.map(({ name, track, altitudes }) => {
-        // One that is down at the best moment is given at its own highest
+        // One that is down or on the horizon at the best moment is given at its own highest
         const time =
             times[
-                altitudes[best] > HORIZON_DEG
+                altitudes[best] > IN_THE_MURK_DEG
                     ? best
                     : altitudes.indexOf(Math.max(...altitudes))
             ];
@@ -71,6 +72,10 @@ export const paradePlanets = (view) =>
         .map((planet) => ({ ...planet, mag: magnitudeOf(planet.name, planet.time) }))
         .sort((a, b) => a.mag - b.mag);
 
+/** The planet to find first, of `paradePlanets`: the brightest that is well placed at `time`. */
+export const leadPlanet = (planets, time) =>
+    planets.find((planet) => planet.time === time) ?? planets[0];
+
 /** "Evening parade of 5 planets" */
 export const paradeTitle = ({ slot, planets }) =>
     `${SLOT_NAMES[slot]} parade of ${planets.length} planets`;
@@ -79,8 +84,8 @@ const paradeEvent = (place, { key, views }) => {
     const best = maxBy(views, (view) => 100 * view.planets.length + view.standing);
     const bodies = best.planets.map((planet) => planet.name);
     const planets = paradePlanets(best);
-    const { altDeg, azDeg } = planets.find(({ time }) => time === best.time);
-    const limitMag = seeingOver(place, nightAt(place, best.time)).limitAt(best.time);
+    const { altDeg, azDeg } = leadPlanet(planets, best.time);
+    const { limitAt } = seeingOver(place, nightAt(place, best.time));
     return {
         id: `parade-${key}-${eveningDate(place, views[0].start)}`,
         kind: "parade",
@@ -94,7 +99,7 @@ const paradeEvent = (place, { key, views }) => {
         time: best.time,
         altDeg,
         azDeg,
-        score: Math.round(paradeMerit(planets, limitMag)),
+        score: Math.round(paradeMerit(planets, limitAt)),
         views
     };
 };

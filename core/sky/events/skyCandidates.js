@@ -14,11 +14,15 @@ import {
     showerMerit
 } from "./merit.js";
 import { meteorPieces } from "./meteorRates.js";
-import { findParades, paradePlanets, paradeTitle } from "./parades.js";
+import { findParades, leadPlanet, paradePlanets, paradeTitle } from "./parades.js";
 import { piecesOf } from "./pieces.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 import { showersBetween } from "./showers.js";
 import { formatSeparation, rateWords, telescopeWords, whereWords } from "./words.js";
+
+// A parade can run for months, and is only rare in the week around its best night
+const PARADE_PEAK_MS = 3.5 * DAY;
+const OFF_PEAK_SHARE = 0.7;
 
 /** Follows a track through `spans`. `judge(position, time)` gives each piece's merit and note. */
 export const piecesAlong = (track, spans, judge) =>
@@ -72,14 +76,15 @@ const paradeCandidate = (event, { night, seeing }) => {
     const view = viewIn(night, event);
     const planets = paradePlanets(view);
     const bodies = view.planets.map(({ name }) => name);
-    const lead = planets.find(({ time }) => time === view.time);
+    const lead = leadPlanet(planets, view.time);
+    const share = Math.abs(view.time - event.time) <= PARADE_PEAK_MS ? 1 : OFF_PEAK_SHARE;
     const piece = {
         start: view.start,
         end: view.end,
         time: view.time,
         where: `across the sky, with ${lead.name} ${whereWords(lead)}`,
         note: telescopeWords(bodies.filter(needsTelescope)),
-        merit: paradeMerit(planets, seeing.limitAt(view.time))
+        merit: share * paradeMerit(planets, seeing.limitAt)
     };
     const { id, kind } = event;
     return {

@@ -14,9 +14,7 @@ const ConjunctionList = ({ place }) => {
 
     return (
         <Section title="Conjunctions" term="conjunction" testID="conjunction-list">
-            <RuleLine>
-                {`Within ${search.threshold}°, as seen from ${place.name}`}
-            </RuleLine>
+            <RuleLine>{`${place.name}: within ${search.threshold}°`}</RuleLine>
             <EventRows
                 search={search}
                 Row={ConjunctionRow}

@@ -10,7 +10,7 @@ const ConjunctionNight = ({ title, view }) => {
     const { occultation } = view;
     return (
         <Section title={title}>
-            <FactRow label="In view" value={datedRange(view, format)} />
+            <FactRow label="Close together" value={datedRange(view, format)} />
             <FactRow
                 label="Best at"
                 value={format.dateTime(view.time)}

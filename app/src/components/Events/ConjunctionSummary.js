@@ -14,8 +14,8 @@ const ConjunctionSummary = ({ event, place }) => {
             term="conjunction"
             lines={[
                 views.length > 1
-                    ? `Seen from ${place.name}, ${dateSpan(start, end, format)}.`
-                    : `Seen from ${place.name} for one night.`,
+                    ? `${place.name}: ${dateSpan(start, end, format)}.`
+                    : `${place.name}: for one night.`,
                 closest &&
                     `Closest, at ${formatSeparation(closest.separationDeg)}, on ${fullTime(closest.time, format)}, whether or not they are in view then.`,
                 telescope.length > 0 && `${telescopeWords(telescope)}.`

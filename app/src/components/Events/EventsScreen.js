@@ -1,10 +1,12 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Choices from "@/components/Common/Choices";
 import Screen from "@/components/Common/Screen";
 import ZoneNote from "@/components/Common/ZoneNote";
 import EclipseList from "@/components/Eclipses/EclipseList";
 import useActivePlace from "@/hooks/useActivePlace";
+import { space } from "@/theme";
 
 import ConjunctionList from "./ConjunctionList";
 import ParadeList from "./ParadeList";
@@ -24,23 +26,33 @@ const LISTS = {
     parades: ParadeList
 };
 
+// Below this width the four labels need the screen's margins too
+const NARROW_WIDTH = 360;
+
 const EventsScreen = () => {
     const place = useActivePlace();
+    const narrow = useWindowDimensions().width < NARROW_WIDTH;
     const asked = String(useLocalSearchParams().show).toLowerCase();
     const show = Object.keys(LISTS).includes(asked) ? asked : "eclipses";
     const List = LISTS[show];
 
     return (
         <Screen testID="events">
-            <Choices
-                options={LABELS}
-                value={show}
-                onChange={(value) => router.setParams({ show: value })}
-            />
+            <View style={narrow && styles.wide}>
+                <Choices
+                    options={LABELS}
+                    value={show}
+                    onChange={(value) => router.setParams({ show: value })}
+                />
+            </View>
             {place && <ZoneNote place={place} />}
             <List place={place} />
         </Screen>
     );
 };
+
+const styles = StyleSheet.create({
+    wide: { marginHorizontal: -space.md }
+});
 
 export default EventsScreen;

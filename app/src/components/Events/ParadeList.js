@@ -14,9 +14,7 @@ const ParadeList = ({ place }) => {
 
     return (
         <Section title="Planet parades" term="parade" testID="parade-list">
-            <RuleLine>
-                {`${search.threshold} or more planets, as seen from ${place.name}`}
-            </RuleLine>
+            <RuleLine>{`${place.name}: ${search.threshold} or more planets`}</RuleLine>
             <EventRows
                 search={search}
                 Row={ParadeRow}

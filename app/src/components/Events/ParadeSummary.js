@@ -11,8 +11,8 @@ const ParadeSummary = ({ event: { slot, start, end, views }, place }) => {
             term="parade"
             lines={[
                 views.length > 1
-                    ? `Seen from ${place.name}, ${dateSpan(start, end, format)}.`
-                    : `Seen from ${place.name} for one ${slot}.`,
+                    ? `${place.name}: ${dateSpan(start, end, format)}.`
+                    : `${place.name}: for one ${slot}.`,
                 "A planet that is very low needs an open horizon, and may be lost in the twilight."
             ]}
         />

@@ -35,7 +35,7 @@ const RunScreen = ({ kind, title, Summary, Night }) => {
             {place && !searching && !event && (
                 <MissingEvent
                     show={`${kind}s`}
-                    detail={`It is over, outside your settings or not seen from ${place.name}.`}
+                    detail="It is over, outside your settings or not seen from this location."
                 />
             )}
             {event && (

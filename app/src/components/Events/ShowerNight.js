@@ -17,7 +17,7 @@ const ShowerNight = ({ shower, place }) => {
     const { best, radiant, moon } = outlook;
 
     return (
-        <Section title={`Peak night from ${place.name}`}>
+        <Section title={`${place.name}: peak night`}>
             {best ? (
                 <>
                     <FactRow label="Watch" value={datedRange(best, format)} />
