@@ -3,7 +3,7 @@ import minBy from "lodash/minBy.js";
 
 import { DAY, HOUR, MINUTE, RAD } from "../../units.js";
 import { sampleCurve } from "../crossings.js";
-import { PLANETS, SUN_LEVELS, nightAt } from "../night.js";
+import { PLANETS, SUN_LEVELS } from "../night.js";
 import { overlapSpans } from "../spans.js";
 import {
     createEphemeris,
@@ -73,11 +73,11 @@ const occultationIn = (spans, gaps, moon) => {
 };
 
 /** One night's view of a pair, with its best moment, or null if the rule is not met. */
-const pairView = (night, bodies, separationDeg, pathOf) => {
+const pairView = (night, bodies, separationDeg) => {
     let spans = night.sunCurve.below(SUN_LEVELS.nautical);
     const tracks = [];
     for (const name of [bodies[1], bodies[0]]) {
-        const track = night.track(pathOf(name), name === "Moon" ? 5 : 3);
+        const track = night.body(name);
         spans = overlapSpans(spans, track.altitudes().above(CONJUNCTION_MIN_ALT_DEG));
         if (spans.length === 0) return null;
         tracks.unshift(track);
@@ -117,7 +117,9 @@ const conjunctionEvent = (place, { key, views }, pathOf) => {
     const [start, end] = [views[0].start, views.at(-1).end];
     const planets = withMoon ? bodies.slice(1) : bodies;
     const mag = Math.max(...planets.map((name) => magnitudeOf(name, best.time)));
-    const limitMag = seeingOver(place, nightAt(place, best.time)).limitAt(best.time);
+    const limitMag = seeingOver(place, searchedNight(place, best.time, pathOf)).limitAt(
+        best.time
+    );
     return {
         ...best,
         id: `conjunction-${key}-${eveningDate(place, start)}`,
@@ -164,7 +166,7 @@ export function* findConjunctions(place, now, { separationDeg = 2, days = 365 } 
             const gap = gapBetween(atMidnight(bodies[0]), atMidnight(bodies[1]));
             if (gap > (bodies[0] === "Moon" ? moonGap : planetGap)) continue;
             night ??= searchedNight(place, start, pathOf);
-            const view = pairView(night, bodies, separationDeg, pathOf);
+            const view = pairView(night, bodies, separationDeg);
             if (view) views[key] = view;
         }
         return views;

@@ -1,6 +1,7 @@
 import { GeoVector, Spherical, VectorFromSphere } from "astronomy-engine";
 
 import { DAY, RAD } from "../../units.js";
+import { nightStart } from "../night.js";
 import { skyOver } from "../track.js";
 
 // Days between computed positions, short enough to hold each body within 0.002 degrees
@@ -59,13 +60,13 @@ export function* loadEphemeris(bodies, time) {
     return pathOf;
 }
 
-/**
- * The sky of the night that opens at `start`, with the Sun's altitude curve. It stands in for
- * `nightAt` at a third of the cost, because the Sun too is interpolated.
- */
-export const searchedNight = (place, start, pathOf) => {
+/** The night that holds `time`, as `nightAt` gives it but for `dark`, from interpolated positions. */
+export const searchedNight = (place, time, pathOf) => {
+    const start = nightStart(place, time);
     const sky = skyOver(place, start, start + DAY);
-    return { ...sky, sunCurve: sky.track(pathOf("Sun")).altitudes() };
+    const body = (name) => sky.track(pathOf(name), name === "Moon" ? 5 : 3);
+    const sun = body("Sun");
+    return { ...sky, midnight: start + DAY / 2, body, sun, sunCurve: sun.altitudes() };
 };
 
 /** The track across a night's sky of a J2000 point among the stars. */

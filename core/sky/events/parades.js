@@ -1,7 +1,7 @@
 import maxBy from "lodash/maxBy.js";
 
 import { HOUR, MINUTE } from "../../units.js";
-import { HORIZON_DEG, PLANETS, SUN_LEVELS, nightAt } from "../night.js";
+import { HORIZON_DEG, PLANETS, SUN_LEVELS } from "../night.js";
 import { loadEphemeris, searchedNight } from "./ephemeris.js";
 import { PARADE_CLEAR_DEG, paradeMerit } from "./merit.js";
 import { timesAcross } from "./pieces.js";
@@ -80,12 +80,12 @@ export const leadPlanet = (planets, time) =>
 export const paradeTitle = ({ slot, planets }) =>
     `${SLOT_NAMES[slot]} parade of ${planets.length} planets`;
 
-const paradeEvent = (place, { key, views }) => {
+const paradeEvent = (place, { key, views }, pathOf) => {
     const best = maxBy(views, (view) => 100 * view.planets.length + view.standing);
     const bodies = best.planets.map((planet) => planet.name);
     const planets = paradePlanets(best);
     const { altDeg, azDeg } = leadPlanet(planets, best.time);
-    const { limitAt } = seeingOver(place, nightAt(place, best.time));
+    const { limitAt } = seeingOver(place, searchedNight(place, best.time, pathOf));
     return {
         id: `parade-${key}-${eveningDate(place, views[0].start)}`,
         kind: "parade",
@@ -128,7 +128,7 @@ export function* findParades(place, now, { size = 4, days = 365 } = {}) {
 
     const events = [];
     for (const run of yield* findRuns(place, now, days, viewsOn)) {
-        events.push(paradeEvent(place, run));
+        events.push(paradeEvent(place, run, pathOf));
         yield;
     }
     return events;
