@@ -1,0 +1,129 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import routes, { bulletinRow, watchRow } from "../../stand-in/feeds/auroraFeeds.js";
+import { SCENARIOS } from "../../stand-in/scenarios.js";
+import {
+    DAY,
+    FEEDS,
+    HOUR,
+    feedId,
+    isDue,
+    readFeed,
+    recentStorms,
+    watchedLevel
+} from "../index.js";
+
+const NOW = Date.UTC(2026, 11, 31, 12);
+const read = (...rows) => readFeed("bulletins", JSON.stringify(rows)).data;
+const dayAfter = (days) => ({ start: NOW + days * DAY, end: NOW + days * DAY + HOUR });
+
+const cancellation = (time, watch) =>
+    bulletinRow(
+        time,
+        "A30F",
+        "WATA30",
+        "CANCEL WATCH: Geomagnetic Storm Category G2 Predicted",
+        `Cancel ${watch.message.match(/Serial Number: \d+/)}`,
+        "Jan 01  : G2 (Moderate)"
+    );
+
+test("a watch gives a level for each of its days, into the new year", () => {
+    const bulletins = read(watchRow(NOW, [0, 2, 1]));
+    assert.deepEqual(
+        [0, 1, 2, 3].map((days) => watchedLevel(bulletins, dayAfter(days))),
+        [null, 2, 1, null]
+    );
+    assert.equal(watchedLevel(bulletins, { start: NOW, end: NOW + 13 * HOUR }), 2);
+});
+
+test("a new watch replaces an earlier one, even on days that it does not name", () => {
+    const bulletins = read(watchRow(NOW + HOUR, [1]), watchRow(NOW, [3, 3, 3]));
+    assert.equal(watchedLevel(bulletins, dayAfter(0)), 1);
+    assert.equal(watchedLevel(bulletins, dayAfter(1)), null);
+});
+
+test("a cancellation ends the watch that it names, and revives no other", () => {
+    const [older, newer] = [watchRow(NOW - HOUR, [3, 3]), watchRow(NOW, [2, 2])];
+    const after = (...rows) => watchedLevel(read(older, newer, ...rows), dayAfter(1));
+    assert.equal(after(cancellation(NOW + HOUR, newer)), null);
+    assert.equal(after(cancellation(NOW + HOUR, older)), 2);
+    assert.equal(
+        after(cancellation(NOW + HOUR, newer), watchRow(NOW + 2 * HOUR, [1, 1])),
+        1
+    );
+});
+
+test("a bulletin with a new code is typed by its words, and one with no title by its first line", () => {
+    const bulletins = read(
+        bulletinRow(NOW, "N1", "ALTNEW", "ALERT: Proton storm of a new kind"),
+        bulletinRow(NOW + 1, "N2", "ADVNEW", "Radio service notice")
+    );
+    assert.deepEqual(
+        bulletins.map(({ type, title }) => [type, title]),
+        [
+            ["radiation", "ALERT: Proton storm of a new kind"],
+            ["radio", "Radio service notice"]
+        ]
+    );
+});
+
+test("a bulletin that is listed twice is kept once", () => {
+    assert.equal(read(watchRow(NOW, [1]), watchRow(NOW, [1])).length, 1);
+});
+
+test("the storm history skips periods still to come, and refuses a table that is cut short", () => {
+    const text = routes["/text/daily-geomagnetic-indices.txt"]({
+        now: NOW,
+        scenario: SCENARIOS.quiet
+    });
+    const { data, dropped } = readFeed("stormHistory", text);
+    assert.deepEqual(
+        [data.length, data.at(-1).time, dropped],
+        [29 * 8 + 4, NOW - 3 * HOUR, 0]
+    );
+    assert.throws(() => readFeed("stormHistory", text.slice(0, -300)), /cut short/);
+});
+
+test("stormy periods with short lulls are one storm, and forecasts are none", () => {
+    const period = (hours, kp, observed = true) => ({
+        time: NOW + hours * HOUR,
+        kp,
+        observed
+    });
+    const readings = [
+        period(-31 * 24, 8),
+        period(-48, 4.67),
+        period(-45, 4.33),
+        period(-39, 5.67),
+        period(-6, 5),
+        period(3, 7, false)
+    ];
+    assert.deepEqual(
+        recentStorms(readings, NOW).map(({ start, kp, level, stormMs }) => [
+            (start - NOW) / HOUR,
+            kp,
+            level,
+            stormMs / HOUR
+        ]),
+        [
+            [-48, 5.67, 2, 6],
+            [-6, 5, 1, 3]
+        ]
+    );
+});
+
+test("near places share a cloud grid, and a day of Retry stays within Open-Meteo's limit", () => {
+    assert.equal(
+        feedId("cloudGrid", { lat: 69.65, lon: 18.96 }),
+        feedId("cloudGrid", { lat: 69.9, lon: 19.2 })
+    );
+    let entry = { fetchedAt: null, failure: null };
+    let calls = 0;
+    for (let now = NOW; now < NOW + DAY; now += 5000) {
+        if (!isDue(FEEDS.cloudGrid, entry, now, true)) continue;
+        entry = { fetchedAt: now, failure: null };
+        calls += 100;
+    }
+    assert.equal(calls, 7200);
+});

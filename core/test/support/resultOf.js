@@ -1,0 +1,6 @@
+/** Runs a search to its end, and gives what it returns. */
+export const resultOf = (steps) => {
+    let step = steps.next();
+    while (!step.done) step = steps.next();
+    return step.value;
+};
