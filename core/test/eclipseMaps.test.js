@@ -1,9 +1,14 @@
-import { geoArea, geoContains, geoInterpolate, geoRotation } from "d3-geo";
+import { geoArea, geoContains, geoDistance, geoInterpolate, geoRotation } from "d3-geo";
 import range from "lodash/range.js";
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { eclipseSeenFrom, eclipsesBetween, findEclipseMap } from "../index.js";
+import {
+    eclipseMapView,
+    eclipseSeenFrom,
+    eclipsesBetween,
+    findEclipseMap
+} from "../index.js";
 import { circumstances } from "../sky/eclipses/local.js";
 import { RAD } from "../units.js";
 import { finish, kmBetween, kmFromLine } from "./support/eclipses.js";
@@ -99,5 +104,17 @@ test("every region holds the places that see the eclipse, and no others", () => 
         assert.ok(geoContains(some, centre), eclipse.id);
         assertOutlines(eclipse.id, some, points, seesSome, 150);
         if (all) assertOutlines(eclipse.id, all, points, seesAll, 150);
+    }
+});
+
+test("a place that sees an eclipse always has its pin in view", () => {
+    const points = spreadAround([0, 90], 180, 20);
+    for (const map of MAPS) {
+        for (const point of points) {
+            const { focus, pin } = eclipseMapView(map.eclipse, map, placeAt(point));
+            assert.ok(pin || !eclipseSeenFrom(map.eclipse, placeAt(point)));
+            const fromCentre = geoDistance(point, [focus.lon, focus.lat]) / RAD;
+            assert.ok(!pin || fromCentre < focus.radiusDeg, map.eclipse.id);
+        }
     }
 });

@@ -20,6 +20,6 @@ export const formatEclipseLength = (ms) => {
 export const formatSkyPosition = ({ altDeg, azDeg }) =>
     `${altDeg < 0.5 ? "On the horizon" : `${Math.round(altDeg)}° up`}, ${compassPoint(azDeg)}`;
 
-/** A magnitude to three places, cut short so that a near miss never reads as 1.000. */
+/** A magnitude to three places. A near miss never reads as 1.000. */
 export const formatMagnitude = (magnitude) =>
-    (Math.floor(magnitude * 1000) / 1000).toFixed(3);
+    (magnitude < 1 ? Math.min(magnitude, 0.999) : magnitude).toFixed(3);

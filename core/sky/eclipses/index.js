@@ -1,7 +1,7 @@
 export { greatestEclipse } from "./greatest.js";
 export { eclipsesFrom, surveyEclipses } from "./list.js";
 export { eclipseSeenFrom, solarEclipseAt } from "./local.js";
-export { findEclipseMap } from "./map.js";
+export { eclipseMapView, findEclipseMap } from "./map.js";
 export {
     ECLIPSE_YEARS,
     eclipseById,

@@ -1,5 +1,4 @@
-import { RAD, findEclipseMap } from "@aurora/core";
-import { geoDistance } from "d3-geo";
+import { eclipseMapView, findEclipseMap } from "@aurora/core";
 
 import Placeholder from "@/components/Common/Placeholder";
 import Section from "@/components/Common/Section";
@@ -37,9 +36,6 @@ const layersFor = ({ kind, subtype }) =>
               { key: "all", label: "Sees all of it", color: colors.blue, opacity: 0.5 }
           ];
 
-const isInView = (place, { lat, lon, radiusDeg }) =>
-    geoDistance([place.lon, place.lat], [lon, lat]) <= radiusDeg * RAD;
-
 const EclipseMap = ({ eclipse, place }) => {
     const { result: map, failed } = useSearch(`eclipse-map:${eclipse.id}`, () =>
         findEclipseMap(eclipse)
@@ -47,7 +43,7 @@ const EclipseMap = ({ eclipse, place }) => {
     const layers = layersFor(eclipse)
         .map((layer) => ({ ...layer, geometry: map?.[layer.key] }))
         .filter(({ geometry }) => geometry);
-    const pin = map && place && isInView(place, map.focus) ? place : null;
+    const { focus, pin } = map ? eclipseMapView(eclipse, map, place) : {};
 
     return (
         <Section
@@ -59,7 +55,7 @@ const EclipseMap = ({ eclipse, place }) => {
                     <WorldMap
                         layers={layers}
                         pin={pin}
-                        focus={map.focus}
+                        focus={focus}
                         label="Map of the places that see this eclipse"
                     />
                     <MapLegend
