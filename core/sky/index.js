@@ -10,3 +10,4 @@ export {
     tonightAt
 } from "./night.js";
 export { overlapSpans, spanTotal } from "./spans.js";
+export { tonightSky } from "./tonightSky.js";

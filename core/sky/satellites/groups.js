@@ -1,7 +1,8 @@
-import { isStation, satelliteName } from "./names.js";
+import { isLowStarlink, isStation, satelliteName } from "./names.js";
 import { orbitOf } from "./orbit.js";
 import { passesOver } from "./passes.js";
 import { siteFor } from "./site.js";
+import { hasStaleElements } from "./staleness.js";
 import { createShortlist, groupTrains, starlinkBatches } from "./starlink.js";
 
 /** The CelesTrak group behind each of the app's. Both stations are in "visual". */
@@ -43,6 +44,7 @@ export const passSpan = (pass) =>
 const inOrder = (passes) => passes.sort((a, b) => passSpan(a).start - passSpan(b).start);
 
 const namedPasses = (satellite, group, site) => {
+    if (hasStaleElements(satellite, site.start)) return [];
     const passes = passesOver(satellite, site);
     for (const pass of passes) {
         pass.name = satelliteName(satellite);
@@ -60,7 +62,8 @@ function* searchStarlink(satellites, site) {
             passes.push(...namedPasses(satellite, "starlink", site));
             yield;
         }
-        const changed = groupTrains(passes).filter(shortlist.add).length > 0;
+        const listed = isLowStarlink(batch[0]) ? groupTrains(passes) : passes;
+        const changed = listed.filter(shortlist.add).length > 0;
         yield changed ? inOrder(shortlist.passes()) : undefined;
     }
     return inOrder(shortlist.passes());

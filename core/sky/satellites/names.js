@@ -4,8 +4,8 @@ const STATIONS = {
 };
 const HUBBLE = 20580;
 
-// Revolutions a day at a height of 345 km, just under the lowest working shell
-const LOW_STARLINK_MOTION = 15.75;
+// Revolutions a day at a height of 350 km, just under the lowest working shell
+const LOW_STARLINK_MOTION = 15.73;
 
 export const isStation = ({ noradId }) => noradId in STATIONS;
 

@@ -57,7 +57,7 @@ const direction = ({ time, elDeg, azDeg, rangeKm }) => ({ time, elDeg, azDeg, ra
 
 /** One satellite's visible passes over a site from `siteFor`, in order. */
 export const passesOver = (satellite, site) => {
-    if (site.dark.length === 0 || hasStaleElements(satellite, site.start)) return [];
+    if (site.dark.length === 0) return [];
     const orbit = orbitOf(satellite, site.start, site.end);
     if (!orbit) return [];
 
@@ -100,5 +100,7 @@ export const passesOver = (satellite, site) => {
  */
 export function* findPasses(satellites, place, now) {
     const site = siteFor(place, now, now + PASS_SPAN_MS);
-    for (const satellite of satellites) yield passesOver(satellite, site);
+    for (const satellite of satellites) {
+        yield hasStaleElements(satellite, now) ? [] : passesOver(satellite, site);
+    }
 }

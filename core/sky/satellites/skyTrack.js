@@ -1,8 +1,9 @@
 import { HOUR, MINUTE } from "../../units.js";
 import { satelliteName } from "./names.js";
 import { orbitOf } from "./orbit.js";
-import { passesOver } from "./passes.js";
+import { PASS_SPAN_MS, passesOver } from "./passes.js";
 import { siteFor } from "./site.js";
+import { hasStaleElements } from "./staleness.js";
 import { fixAt, pointOf } from "./view.js";
 
 // Newer elements move a pass by seconds, and a manoeuvre by minutes
@@ -17,6 +18,12 @@ const STEPS = 60;
  * `track` while it is visible, and `arc` from horizon to horizon.
  */
 export const passNear = (satellite, place, time) => {
+    // A pass is listed up to two days ahead, so that is when its elements had to be fresh
+    const usable = [time, time - PASS_SPAN_MS].some(
+        (at) => !hasStaleElements(satellite, at)
+    );
+    if (!usable) return null;
+
     const site = siteFor(place, time - 12 * HOUR, time + 12 * HOUR);
     const pass = passesOver(satellite, site).find(
         ({ start, end }) => time > start.time - SHIFT_MS && time < end.time + SHIFT_MS
@@ -36,6 +43,7 @@ export const passNear = (satellite, place, time) => {
     return {
         ...pass,
         name: satelliteName(satellite),
+        epoch: satellite.epoch,
         track,
         arc: arc.filter((point) => point.elDeg >= 0)
     };

@@ -4,33 +4,29 @@ import minBy from "lodash/minBy.js";
 import { HOUR, MINUTE } from "../../units.js";
 import { isLowStarlink } from "./names.js";
 
-// Satellites at work in one plane are minutes apart
-const TRAIN_GAP_MS = MINUTE;
+// A week after launch, neighbours in a train are about a minute apart
+const TRAIN_GAP_MS = 2 * MINUTE;
 const SHORTEST_TRAIN = 5;
 
 const KEPT_PER_HOUR = 5;
 
 /**
- * Starlinks in batches that may form a train: those of one launch, split into low and high.
+ * Starlinks in batches: those of one launch, split into the low, which may form a train, and the rest.
  * The lowest come first, in steps of about 60 km, and the newest first within a step.
  */
-export function* starlinkBatches(satellites) {
-    const launches = Object.values(groupBy(satellites, "launch"));
-    yield [];
-    const batches = launches
+export const starlinkBatches = (satellites) =>
+    Object.values(groupBy(satellites, "launch"))
         .flatMap((launch) => Object.values(groupBy(launch, isLowStarlink)))
         .map((members) => ({
             members,
             depth: Math.floor(members[members.length >> 1].meanMotion * 5),
             launch: members[0].launch
-        }));
-    yield [];
-    batches.sort((a, b) => b.depth - a.depth || (a.launch < b.launch ? 1 : -1));
-    for (const batch of batches) yield batch.members;
-}
+        }))
+        .sort((a, b) => b.depth - a.depth || (a.launch < b.launch ? 1 : -1))
+        .map((batch) => batch.members);
 
 /**
- * One batch's passes, with each close file of them as one: its brightest pass, with `train`
+ * A low batch's passes, with each close file of them as one: its brightest pass, with `train`
  * giving their `count` and the times at which the first appears and the last is gone.
  */
 export const groupTrains = (passes) => {

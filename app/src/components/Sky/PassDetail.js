@@ -1,0 +1,84 @@
+import { MIN_PASS_DEG } from "@aurora/core";
+import { View } from "react-native";
+
+import AppText from "@/components/Common/AppText";
+import FactRow from "@/components/Common/FactRow";
+import Section from "@/components/Common/Section";
+import Term from "@/components/Common/Term";
+import ZoneNote from "@/components/Common/ZoneNote";
+import useNow from "@/hooks/useNow";
+import useTimeFormat from "@/hooks/useTimeFormat";
+import useUnitFormat from "@/hooks/useUnitFormat";
+import { aidText, formatMagnitude, whereInSky } from "@/utils/skyText";
+
+import SkyTrack from "./SkyTrack";
+
+const PassDetail = ({ pass, place, trainSize }) => {
+    const format = useTimeFormat();
+    const units = useUnitFormat();
+    const now = useNow();
+    const { start, max, end, magnitude } = pass;
+    const isTrain = trainSize > 1;
+
+    const moment = (label, point, term) => (
+        <FactRow
+            label={label}
+            term={term}
+            value={format.time(point.time, "HH:mm:ss")}
+            detail={whereInSky(point.elDeg, point.azDeg)}
+        />
+    );
+
+    return (
+        <>
+            <View>
+                <AppText variant="headlineSmall" role="heading" aria-level={2}>
+                    {isTrain ? `Starlink train of ${trainSize}` : pass.name}
+                </AppText>
+                <AppText tone="muted">
+                    {format.date(start.time)} · {place.name}
+                    {end.time < now && " · This pass is over"}
+                </AppText>
+                <ZoneNote place={place} />
+                {isTrain && (
+                    <Term term="starlink-train" tone="muted">
+                        This is its brightest, {pass.name}. The rest go before and after
+                        it on a like path.
+                    </Term>
+                )}
+            </View>
+            <Section>
+                <SkyTrack pass={pass} />
+                <AppText variant="bodySmall" tone="muted">
+                    The sky as you look up, with the horizon at the rim. It is visible
+                    along the solid line, from the dot to the arrow.
+                </AppText>
+            </Section>
+            <Section>
+                {moment("Appears", start, "satellite-pass")}
+                {moment("Highest", max, "altitude")}
+                {moment(
+                    end.elDeg > MIN_PASS_DEG + 1 ? "Fades out" : "Sinks from view",
+                    end
+                )}
+                <FactRow
+                    label="Magnitude"
+                    term="magnitude"
+                    value={`${formatMagnitude(magnitude)} (estimate)`}
+                    detail={aidText(magnitude)}
+                />
+                <FactRow
+                    label="Distance at highest"
+                    value={units.distance(max.rangeKm)}
+                />
+                <FactRow
+                    label="Orbit data from"
+                    term="orbit-data"
+                    value={format.dateTime(pass.epoch)}
+                />
+            </Section>
+        </>
+    );
+};
+
+export default PassDetail;

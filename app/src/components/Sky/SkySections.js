@@ -1,0 +1,44 @@
+import { useDeferredValue } from "react";
+import { View } from "react-native";
+
+import AppText from "@/components/Common/AppText";
+import ZoneNote from "@/components/Common/ZoneNote";
+import useTonightSky from "@/hooks/useTonightSky";
+import { formatCalendarDate } from "@/utils/time";
+
+import CometList from "./CometList";
+import MoonCard from "./MoonCard";
+import PassFilter from "./PassFilter";
+import PassList from "./PassList";
+import PlanetTable from "./PlanetTable";
+import TwilightCard from "./TwilightCard";
+
+const SkySections = ({ place, group, onGroupChange }) => {
+    const sky = useTonightSky(place);
+
+    // What fills the screen is painted first, and what lies below it follows
+    const showRest = useDeferredValue(true, false);
+
+    return (
+        <>
+            <View>
+                <AppText tone="muted" testID="sky-night">
+                    Night of {formatCalendarDate(sky.date)} · {place.name}
+                </AppText>
+                <ZoneNote place={place} />
+            </View>
+            <MoonCard moon={sky.moon} southern={place.lat < 0} />
+            <TwilightCard sky={sky} />
+            {showRest && (
+                <>
+                    <PlanetTable planets={sky.planets} />
+                    <CometList place={place} hasDarkness={sky.dark.length > 0} />
+                    <PassFilter group={group} onChange={onGroupChange} />
+                    <PassList key={group} place={place} group={group} />
+                </>
+            )}
+        </>
+    );
+};
+
+export default SkySections;

@@ -1,0 +1,28 @@
+import { aidNeeded, compassPoint } from "@aurora/core";
+
+const AIDS = {
+    eye: null,
+    binoculars: "Needs binoculars",
+    telescope: "Needs a telescope"
+};
+
+/** "−2.1", with a true minus and never "−0.0". */
+export const formatMagnitude = (magnitude) =>
+    (Math.round(magnitude * 10) / 10).toFixed(1).replace("-", "−");
+
+export const formatAltitude = (deg) => (deg < 0.5 ? "<1°" : `${Math.round(deg)}°`);
+
+/** "35° up in the south-west", or "overhead", where a direction would mislead. */
+export const whereInSky = (altDeg, azDeg) =>
+    altDeg > 80
+        ? `${formatAltitude(altDeg)} up, overhead`
+        : `${formatAltitude(altDeg)} up in the ${compassPoint(azDeg)}`;
+
+/** The optics that something of this magnitude needs, or null if the eye will do. */
+export const aidText = (magnitude) => AIDS[aidNeeded(magnitude)];
+
+/** Whether a body stays up or down tonight, in words, or null. */
+export const presenceText = ({ neverUp, upAllNight }) => {
+    if (neverUp) return "Does not rise";
+    return upAllNight ? "Up all night" : null;
+};
