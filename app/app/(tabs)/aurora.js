@@ -1,1 +1,1 @@
-export { default } from "@/components/Shell/NotFoundScreen";
+export { default } from "@/components/Aurora/AuroraScreen";

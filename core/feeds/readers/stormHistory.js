@@ -4,7 +4,7 @@ import { KP_PERIOD_MS } from "../../tonight/kpTimeline.js";
 import { DAY, HOUR } from "../../units.js";
 
 // The station columns run together where they are missing, so only the ends are read
-const ROW = /^(\d{4} \d\d \d\d) .*?((?: +-?\d\.\d\d){8})\s*$/;
+const ROW = /^(\d{4} \d\d \d\d) .*?((?: +(?:-?\d\.\d\d|NaN)){8})\s*$/;
 const ISSUED = /^:Issued: (\d{4} UT \d\d? \w{3} \d{4})/m;
 const MISSING = -1;
 
@@ -15,7 +15,10 @@ const readDay = (line) => {
     const [, date, values] = ROW.exec(line) ?? [];
     if (!date) return null;
     const start = moment.utc(date, "YYYY MM DD", true).valueOf();
-    const kps = values.trim().split(/ +/).map(Number);
+    const kps = values
+        .trim()
+        .split(/ +/)
+        .map((cell) => (cell === "NaN" ? MISSING : Number(cell)));
     const valid = start > 0 && kps.every((kp) => kp === MISSING || (kp >= 0 && kp <= 9));
     return valid ? { start, kps } : null;
 };

@@ -39,6 +39,14 @@ const OutlineMap = ({ layers, pin, focus: { lat, lon, radiusDeg } }) => {
                     {layers.map(({ key, ...layer }) => (
                         <OutlineLayer key={key} path={path} {...layer} />
                     ))}
+                    {/* A dark edge keeps the coast visible over bright layers */}
+                    <Path
+                        d={base.land}
+                        fill="none"
+                        stroke={colors.night}
+                        strokeOpacity={0.6}
+                        strokeWidth={1.8}
+                    />
                     <Path
                         d={base.land}
                         fill="none"

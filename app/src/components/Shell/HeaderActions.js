@@ -1,16 +1,13 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
+import AlertsBell from "@/components/Alerts/AlertsBell";
 import IconAction from "@/components/Common/IconAction";
 import { space } from "@/theme";
 
 const HeaderActions = () => (
     <View style={styles.actions}>
-        <IconAction
-            icon="bell-outline"
-            label="Alerts"
-            onPress={() => router.push("/alerts")}
-        />
+        <AlertsBell />
         <IconAction
             icon="cog-outline"
             label="Settings"

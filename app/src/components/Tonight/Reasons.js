@@ -1,13 +1,17 @@
 import Section from "@/components/Common/Section";
+import useSpaceWeatherNotes from "@/hooks/useSpaceWeatherNotes";
 
 import ReasonRow from "./ReasonRow";
 
-const Reasons = ({ verdict }) => (
-    <Section title="Why" testID="reasons">
-        {verdict.notes.map((note) => (
-            <ReasonRow key={note.text} {...note} />
-        ))}
-    </Section>
-);
+const Reasons = ({ verdict, now }) => {
+    const spaceWeather = useSpaceWeatherNotes(verdict.dark, now);
+    return (
+        <Section title="Why" testID="reasons">
+            {[...verdict.notes, ...spaceWeather].map((note) => (
+                <ReasonRow key={note.text} {...note} />
+            ))}
+        </Section>
+    );
+};
 
 export default Reasons;

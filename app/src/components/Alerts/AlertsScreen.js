@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import { useState } from "react";
+
+import ActionButton from "@/components/Common/ActionButton";
+import FeedSection from "@/components/Common/FeedSection";
+import ListRow from "@/components/Common/ListRow";
+import Placeholder from "@/components/Common/Placeholder";
+import Screen from "@/components/Common/Screen";
+import Section from "@/components/Common/Section";
+import useBulletins from "@/hooks/useBulletins";
+import useSave from "@/hooks/useSave";
+import { markReadUntil } from "@/state/actions/bulletinsActions";
+
+import BulletinRow from "./BulletinRow";
+import TypeFilter from "./TypeFilter";
+
+const renderItem = ({ item }) => <BulletinRow bulletin={item} />;
+
+const AlertsScreen = () => {
+    const { bulletins, unread, feeds } = useBulletins();
+    const [type, setType] = useState("all");
+    const save = useSave();
+    const shown = bulletins.filter(
+        (bulletin) => type === "all" || bulletin.type === type
+    );
+
+    return (
+        <Screen
+            title="Alerts"
+            feeds={feeds}
+            list={{ data: shown, renderItem }}
+            testID="alerts"
+        >
+            <Section>
+                <ListRow
+                    testID="open-alert-settings"
+                    icon="bell-cog-outline"
+                    title="Alert settings"
+                    lines={["Choose what notifies you, and when"]}
+                    onPress={() => router.push("/alert-settings")}
+                />
+            </Section>
+            <FeedSection
+                title="NOAA bulletins"
+                term="bulletin"
+                feeds={feeds}
+                keys={["bulletins"]}
+            >
+                {() => (
+                    <>
+                        <TypeFilter value={type} onChange={setType} />
+                        {shown.length === 0 && (
+                            <Placeholder>
+                                None of this type in the last 30 days.
+                            </Placeholder>
+                        )}
+                        {unread > 0 && (
+                            <ActionButton
+                                mode="text"
+                                onPress={() => save(markReadUntil(bulletins[0].issuedAt))}
+                            >
+                                Mark all as read
+                            </ActionButton>
+                        )}
+                    </>
+                )}
+            </FeedSection>
+        </Screen>
+    );
+};
+
+export default AlertsScreen;

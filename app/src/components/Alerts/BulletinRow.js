@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+
+import ListRow from "@/components/Common/ListRow";
+import useTimeFormat from "@/hooks/useTimeFormat";
+
+import { BULLETIN_TYPES } from "./bulletinTypes";
+
+const BulletinRow = ({ bulletin: { id, type, title, issuedAt, read } }) => {
+    const format = useTimeFormat();
+    const { label, icon } = BULLETIN_TYPES[type];
+    return (
+        <ListRow
+            testID="bulletin"
+            icon={icon}
+            title={title}
+            lines={[`${label} · ${format.dateTime(issuedAt)}`]}
+            value={read ? undefined : "New"}
+            onPress={() => router.push(`/alerts/${id}`)}
+        />
+    );
+};
+
+export default BulletinRow;

@@ -1,0 +1,40 @@
+import { formatKp, recentStorms } from "@aurora/core";
+
+import FeedSection from "@/components/Common/FeedSection";
+import ListRow from "@/components/Common/ListRow";
+import useTimeFormat from "@/hooks/useTimeFormat";
+import { formatDuration } from "@/utils/time";
+
+const StormList = ({ feeds, readings, now }) => {
+    const format = useTimeFormat();
+    const storms = recentStorms(
+        [...readings, ...(feeds.data.stormHistory ?? [])],
+        now
+    ).reverse();
+    return (
+        <FeedSection
+            title="Storms in the last 30 days"
+            term="g-scale"
+            feeds={feeds}
+            keys={["stormHistory"]}
+            empty={storms.length === 0 && "None reached G1."}
+        >
+            {() =>
+                storms.map(({ start, kp, level, stormMs }) => (
+                    <ListRow
+                        key={start}
+                        testID="storm"
+                        title={`G${level} storm`}
+                        lines={[
+                            `From ${format.dateTime(start)}`,
+                            `${formatDuration(stormMs)} at storm level`
+                        ]}
+                        value={`Kp ${formatKp(kp)}`}
+                    />
+                ))
+            }
+        </FeedSection>
+    );
+};
+
+export default StormList;
