@@ -1,0 +1,71 @@
+import { StyleSheet, Text, View } from "react-native";
+
+import SkyPicture from "@/components/Tonight/Picture/SkyPicture";
+import env from "@/env";
+import useTimeFormat from "@/hooks/useTimeFormat";
+import { colors, fonts } from "@/theme";
+import { cardPoints } from "@/utils/cardCapture";
+import { cardText } from "@/utils/cardText";
+
+// Sizes below are for a card of this width, and are scaled to the real one
+const DESIGN_WIDTH = 360;
+
+/** The portrait card: tonight's sky, the verdict and the best `event`, if there is one. */
+const ShareCard = ({ place, verdict, event }) => {
+    const text = cardText({ place, verdict, event, format: useTimeFormat() });
+    const size = cardPoints();
+    const unit = size.width / DESIGN_WIDTH;
+
+    const line = (content, fontSize, color = colors.text, gap = 0) =>
+        content && (
+            <Text
+                allowFontScaling={false}
+                style={[
+                    styles.text,
+                    {
+                        color,
+                        fontSize: fontSize * unit,
+                        lineHeight: fontSize * 1.25 * unit,
+                        marginTop: gap * unit
+                    }
+                ]}
+            >
+                {content}
+            </Text>
+        );
+
+    return (
+        <View style={[styles.card, size, { padding: 20 * unit }]}>
+            <SkyPicture place={place} verdict={verdict} footHeight={260 * unit} />
+            <View>
+                {line(text.place, text.place.length > 28 ? 14 : 20)}
+                {line(text.date, 12)}
+                {line(
+                    env.FEEDS_URL && "Demo data – not a real forecast",
+                    12,
+                    colors.warning,
+                    2
+                )}
+            </View>
+            <View>
+                {line(text.label, text.label.length > 12 ? 25 : 46)}
+                {line(verdict.headline, 16)}
+                {line(text.window, 12, colors.accent, 4)}
+                {line(text.event, 14, colors.text, 12)}
+                {line(text.eventDetail, 12, colors.muted)}
+                {line(text.credit, 8, colors.muted, 12)}
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: {
+        justifyContent: "space-between",
+        overflow: "hidden",
+        backgroundColor: colors.night
+    },
+    text: { fontFamily: fonts.medium }
+});
+
+export default ShareCard;

@@ -1,0 +1,76 @@
+import { Image, StyleSheet, View } from "react-native";
+
+import ActionButton from "@/components/Common/ActionButton";
+import Notice from "@/components/Common/Notice";
+import Placeholder from "@/components/Common/Placeholder";
+import Screen from "@/components/Common/Screen";
+import useSharedCard from "@/hooks/useSharedCard";
+import useTopEvents from "@/hooks/useTopEvents";
+import { RADIUS, colors } from "@/theme";
+import { CARD_PIXELS } from "@/utils/cardCapture";
+
+import ShareCard from "./ShareCard";
+
+/** Draws the card at full size behind the screen, then shows the captured picture. */
+const SharePreview = ({ place, verdict, now, settling }) => {
+    const { events, done } = useTopEvents(place, verdict, now);
+    const { cardRef, uri, problem, share } = useSharedCard();
+
+    return (
+        <View style={styles.stage}>
+            {done && !settling && !uri && (
+                <View
+                    ref={cardRef}
+                    collapsable={false}
+                    onLayout={share}
+                    style={styles.behind}
+                    testID="share-card"
+                    aria-hidden
+                >
+                    <ShareCard place={place} verdict={verdict} event={events[0]} />
+                </View>
+            )}
+            <View style={styles.cover}>
+                <Screen title="Share" testID="share">
+                    {problem && <Notice title={problem} />}
+                    <View style={styles.frame}>
+                        {uri ? (
+                            <Image
+                                source={{ uri }}
+                                alt={`Card for tonight: ${verdict.label}. ${verdict.headline}`}
+                                style={StyleSheet.absoluteFill}
+                                testID="share-image"
+                            />
+                        ) : (
+                            !problem && <Placeholder busy>Drawing the card…</Placeholder>
+                        )}
+                    </View>
+                    <ActionButton
+                        icon="share-variant-outline"
+                        disabled={!uri && !problem}
+                        onPress={share}
+                    >
+                        Share this card
+                    </ActionButton>
+                </Screen>
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    stage: { flex: 1, overflow: "hidden" },
+    behind: { position: "absolute", top: 0, left: 0 },
+    cover: { flex: 1, backgroundColor: colors.night },
+    frame: {
+        aspectRatio: CARD_PIXELS.width / CARD_PIXELS.height,
+        alignItems: "center",
+        justifyContent: "center",
+        overflow: "hidden",
+        borderRadius: RADIUS,
+        borderWidth: 1,
+        borderColor: colors.line
+    }
+});
+
+export default SharePreview;
