@@ -1,5 +1,9 @@
 module.exports = {
     presets: ["babel-preset-expo"],
-    // Metro handles import() itself; jest needs it turned into require()
-    env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } }
+    env: {
+        // Bundles only the Paper components that are used
+        production: { plugins: ["react-native-paper/babel"] },
+        // Metro handles import() itself; jest needs it turned into require()
+        test: { plugins: ["@babel/plugin-transform-dynamic-import"] }
+    }
 };

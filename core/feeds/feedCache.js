@@ -51,7 +51,11 @@ export const createFeedCache = ({ client, store, clock, log, origin }) => {
     const download = async (feed, id, params, entry) => {
         const url =
             (origin || PROVIDERS[feed.provider].origin) +
-            feed.path(params, { now: clock(), cached: entry.data });
+            feed.path(params, {
+                now: clock(),
+                cached: entry.data,
+                fetchedAt: entry.fetchedAt
+            });
         const reply = await request(
             feed.provider,
             url,

@@ -1,3 +1,6 @@
+import maxBy from "lodash/maxBy.js";
+import sumBy from "lodash/sumBy.js";
+
 import { PLACES } from "../data/places.generated.js";
 import { RAD, wrap180 } from "../units.js";
 import { rowLatitude, rowName, rowNumbers } from "./placeRow.js";
@@ -26,23 +29,25 @@ const townsAround = (place) => {
     return towns;
 };
 
+const glowOf = ({ km, population }) =>
+    0.0017 * (population + 1) * (km ** 2 + 1.7 ** 2 + 0.007 ** 2 * population) ** -1.03;
+
 /**
  * What the towns around a place say about it: `{ sqm, bortle, nearestTown }`. Sky glow is
  * modelled from population and distance, not measured. `nearestTown` is null beyond 30 km.
  */
 export const surroundings = (place) => {
-    let glow = 0;
-    let nearest = null;
-    for (const town of townsAround(place)) {
-        const { km, population } = town;
-        glow +=
-            0.0017 * population * (km ** 2 + 1.7 ** 2 + 0.007 ** 2 * population) ** -1.03;
-        if (km < (nearest?.km ?? NEARBY_KM)) nearest = town;
-    }
+    const towns = townsAround(place);
+    const glow = sumBy(towns, glowOf);
+    // A small suburb may be closer, but the place is known by the town that lights its sky
+    const nearest = maxBy(
+        towns.filter((town) => town.km < NEARBY_KM),
+        glowOf
+    );
     const sqm = 22 - 2.5 * Math.log10(1 + glow);
     return {
         sqm,
         bortle: 1 + BORTLE_FLOORS.filter((floor) => sqm < floor).length,
-        nearestTown: nearest && rowName(PLACES, nearest.end)
+        nearestTown: nearest ? rowName(PLACES, nearest.end) : null
     };
 };

@@ -24,7 +24,7 @@ export const SUN_LEVELS = {
 // Refraction lifts a point on the horizon by 34 arcminutes
 export const HORIZON_DEG = -34 / 60;
 
-const MOON_RADIUS_AU = 1737.4 / KM_PER_AU;
+export const MOON_RADIUS_AU = 1737.4 / KM_PER_AU;
 
 /** The local mean solar noon that opens the night holding `time`. */
 export const nightStart = (place, time) => {

@@ -1,5 +1,5 @@
 // An hour with no cloud forecast counts as half covered
-const UNKNOWN_CLOUD_PCT = 50;
+export const UNKNOWN_CLOUD_PCT = 50;
 
 const LABELS = [
     [70, "Great"],

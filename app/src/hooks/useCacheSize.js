@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 
+import { imageCacheBytes } from "@/utils/imageCache";
 import { logProblem } from "@/utils/log";
 import { feedStore } from "@/utils/storage/feedStore";
 
@@ -10,7 +11,7 @@ const useCacheSize = () => {
     const [bytes, setBytes] = useState(null);
 
     useEffect(() => {
-        Promise.all([feedStore.bytes(), 0]).then(
+        Promise.all([feedStore.bytes(), imageCacheBytes()]).then(
             ([feedBytes, imageBytes]) => setBytes(feedBytes + imageBytes),
             (error) => logProblem("The cache could not be measured", error)
         );

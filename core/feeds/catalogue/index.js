@@ -8,7 +8,7 @@ import verdictFeeds from "./verdictFeeds.js";
  * Every feed, by key. An entry has:
  *
  * - `title`, `provider` (a key of PROVIDERS) and `refreshMs`, its cadence.
- * - `path(params, { now, cached })`: its address, without the origin.
+ * - `path(params, { now, cached, fetchedAt })`: its address, without the origin.
  * - `read(text)`: its reader, giving `{ data, dropped }` or throwing.
  * - `variant(params)`, if it is cached once per place or group.
  * - `merge(cached, data, now)`, if a reply tops up the cached data.

@@ -75,10 +75,8 @@ export default {
     wind: {
         ...wind,
         provider: "swpc",
-        path: (_, { now, cached }) =>
-            cached && Math.abs(now - newest(cached)) < TOP_UP_REACH_MS
-                ? WIND_HOUR
-                : WIND_WEEK,
+        path: (_, { now, cached, fetchedAt }) =>
+            cached && Math.abs(now - fetchedAt) < TOP_UP_REACH_MS ? WIND_HOUR : WIND_WEEK,
         merge: topUp(7 * DAY)
     },
     windHour: swpc(WIND_HOUR, wind),

@@ -1,9 +1,8 @@
-import { KM_PER_AU } from "astronomy-engine";
 import minBy from "lodash/minBy.js";
 
 import { DAY, HOUR, MINUTE, RAD } from "../../units.js";
 import { sampleCurve } from "../crossings.js";
-import { PLANETS, SUN_LEVELS } from "../night.js";
+import { MOON_RADIUS_AU, PLANETS, SUN_LEVELS } from "../night.js";
 import { overlapSpans } from "../spans.js";
 import {
     createEphemeris,
@@ -19,8 +18,6 @@ import { eveningDate, findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
 export const CONJUNCTION_MIN_ALT_DEG = 5;
-
-const MOON_RADIUS_AU = 1737.4 / KM_PER_AU;
 
 // The most that a pair can close in between midnight and noon, with the Moon's parallax
 const MOON_REACH_DEG = 10;

@@ -1,7 +1,7 @@
 import maxBy from "lodash/maxBy.js";
 import sumBy from "lodash/sumBy.js";
-import moment from "moment-timezone";
 
+import { tz } from "../../places/zones.js";
 import { DAY, HOUR, RAD } from "../../units.js";
 import { nightAt } from "../night.js";
 import { fixedTrack } from "./ephemeris.js";
@@ -42,9 +42,8 @@ export const meteorPieces = (shower, night, seeing) => {
 
 /** 02:00 of a night by the place's own clocks, or by the Sun where it has no zone. */
 const twoOClock = (place, night) =>
-    place.zone && moment.tz.zone(place.zone)
-        ? moment
-              .tz(night.midnight + 10 * HOUR, place.zone)
+    place.zone && tz.zone(place.zone)
+        ? tz(night.midnight + 10 * HOUR, place.zone)
               .startOf("day")
               .hour(2)
               .valueOf()

@@ -1,5 +1,6 @@
 import maxBy from "lodash/maxBy.js";
 
+import { UNKNOWN_CLOUD_PCT } from "../../tonight/score.js";
 import { HOUR } from "../../units.js";
 import { auroraCandidate, cometCandidate, passCandidate } from "./feedCandidates.js";
 import { stretchAround } from "./pieces.js";
@@ -8,7 +9,6 @@ const COUNT = 3;
 // Below this under a clear sky, a thing is not worth naming even on an empty night
 const LEAST_MERIT = 10;
 // As in the verdict, an hour with no forecast counts as half covered
-const UNKNOWN_CLOUD_PCT = 50;
 // What is left under full cloud, so that a clouded-out night still has an order
 const OVERCAST_SHARE = 0.1;
 

@@ -9,7 +9,7 @@ import DemoStrip from "./DemoStrip";
 /** The app's outer box: phone-sized in a wide browser, and marked when the data is made up. */
 const PhoneFrame = ({ children }) => (
     <View style={styles.window}>
-        <View style={styles.phone}>
+        <View style={styles.phone} role={Platform.OS === "web" ? "main" : undefined}>
             {env.FEEDS_URL ? (
                 <>
                     <DemoStrip />
