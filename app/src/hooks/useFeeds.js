@@ -1,5 +1,4 @@
 import { EMPTY_ENTRY, FEEDS, MINUTE, feedId, freshness } from "@aurora/core";
-import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo } from "react";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 
@@ -9,6 +8,7 @@ import { showToast } from "@/utils/toast";
 
 import useNow from "./useNow";
 import useTimeFormat from "./useTimeFormat";
+import useWhileFocused from "./useWhileFocused";
 
 /**
  * Keeps feeds fresh while the screen is in view. Each of `wanted` is a catalogue key or
@@ -33,7 +33,7 @@ const useFeeds = (wanted) => {
         shallowEqual
     );
 
-    useFocusEffect(
+    useWhileFocused(
         useCallback(
             () =>
                 startTicker(MINUTE, () =>

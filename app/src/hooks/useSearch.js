@@ -1,7 +1,8 @@
-import { useIsFocused } from "expo-router";
-import { useCallback, useEffect, useRef, useSyncExternalStore } from "react";
+import { startTransition, useCallback, useEffect, useRef, useState } from "react";
 
 import { searchState, watchSearch } from "@/utils/searches";
+
+import useWhileFocused from "./useWhileFocused";
 
 /**
  * Runs a long search in slices while the screen is in view: `{ result, done, failed }`.
@@ -9,20 +10,30 @@ import { searchState, watchSearch } from "@/utils/searches";
  * `start()` makes the generator; see `watchSearch`.
  */
 const useSearch = (key, start) => {
-    const focused = useIsFocused();
     const latestStart = useRef(start);
     useEffect(() => {
         latestStart.current = start;
     });
 
-    const subscribe = useCallback(
-        (listener) =>
-            key !== null && focused
-                ? watchSearch(key, latestStart.current, listener)
-                : () => {},
-        [key, focused]
+    const [seen, setSeen] = useState(() => ({ key, state: searchState(key) }));
+    useWhileFocused(
+        useCallback(() => {
+            if (key === null) return;
+            // Results are drawn as a transition, so that a tap comes first
+            const show = () => {
+                const state = searchState(key);
+                startTransition(() =>
+                    setSeen((old) =>
+                        old.key === key && old.state === state ? old : { key, state }
+                    )
+                );
+            };
+            const stop = watchSearch(key, latestStart.current, show);
+            show();
+            return stop;
+        }, [key])
     );
-    return useSyncExternalStore(subscribe, () => searchState(key));
+    return seen.key === key ? seen.state : searchState(key);
 };
 
 export default useSearch;

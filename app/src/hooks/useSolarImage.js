@@ -1,9 +1,10 @@
-import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
 import { savedImage } from "@/utils/imageCache";
 import { logProblem } from "@/utils/log";
 import { downloadFrame, needsDownload } from "@/utils/solarImages";
+
+import useWhileFocused from "./useWhileFocused";
 
 /**
  * A channel's saved SolarImage at once, then its newest `frame` when that has been downloaded:
@@ -27,7 +28,7 @@ const useSolarImage = (channel, frame, inView) => {
         }
     }, [channel, frame, inView]);
 
-    useFocusEffect(
+    useWhileFocused(
         useCallback(() => {
             update();
         }, [update])

@@ -1,7 +1,8 @@
-import { useDeferredValue } from "react";
+import { memo } from "react";
 import { useSelector } from "react-redux";
 
 import Screen from "@/components/Common/Screen";
+import Staged from "@/components/Common/Staged";
 import useFeeds from "@/hooks/useFeeds";
 import useNow from "@/hooks/useNow";
 import { KP_FEEDS, selectKpReadings } from "@/state/selectors/verdictSelectors";
@@ -15,16 +16,15 @@ const AuroraScreen = () => {
     const readings = useSelector(selectKpReadings);
     const now = useNow();
 
-    // Kp is painted first, and what lies below it follows
-    const showRest = useDeferredValue(true, false);
-
     return (
         <Screen feeds={feeds} testID="aurora">
-            <KpCard feeds={feeds} readings={readings} now={now} />
-            {showRest && <OvalCard feeds={feeds} now={now} />}
-            {showRest && <StormList feeds={feeds} readings={readings} now={now} />}
+            <Staged>
+                <KpCard feeds={feeds} readings={readings} now={now} />
+                <OvalCard feeds={feeds} now={now} />
+                <StormList feeds={feeds} readings={readings} now={now} />
+            </Staged>
         </Screen>
     );
 };
 
-export default AuroraScreen;
+export default memo(AuroraScreen);

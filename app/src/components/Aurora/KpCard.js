@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
 import FeedSection from "@/components/Common/FeedSection";
+import Staged from "@/components/Common/Staged";
 import Term from "@/components/Common/Term";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import { KP_FEEDS } from "@/state/selectors/verdictSelectors";
@@ -43,7 +44,9 @@ const KpCard = ({ feeds, readings, now }) => {
                     ) : (
                         <AppText tone="muted">No recent reading.</AppText>
                     )}
-                    <KpBars readings={readings} now={now} />
+                    <Staged first={0}>
+                        <KpBars readings={readings} now={now} />
+                    </Staged>
                 </>
             )}
         </FeedSection>

@@ -1,19 +1,27 @@
-import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, Text } from "react-native";
 
-import { colors } from "@/theme";
+import { colors, paperTheme } from "@/theme";
 
-/** Paper's text, at body size unless told otherwise. `tone` is a key of the theme's colours. */
+/** Text in one of Paper's type variants. `tone` is a key of the theme's colours. */
 const AppText = ({ variant = "bodyMedium", tone = "text", style, ...props }) => (
-    <Text
-        variant={variant}
-        style={[styles.text, { color: colors[tone] }, style]}
-        {...props}
-    />
+    <Text style={[variants[variant], tones[tone], style]} {...props} />
 );
 
-const styles = StyleSheet.create({
-    text: { flexShrink: 1 }
-});
+const variants = StyleSheet.create(
+    Object.fromEntries(
+        Object.entries(paperTheme.fonts).map(([variant, font]) => [
+            variant,
+            { ...font, flexShrink: 1 }
+        ])
+    )
+);
+
+const tones = StyleSheet.create(
+    Object.fromEntries(
+        Object.entries(colors)
+            .filter(([, color]) => typeof color === "string")
+            .map(([tone, color]) => [tone, { color }])
+    )
+);
 
 export default AppText;

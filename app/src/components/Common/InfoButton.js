@@ -1,5 +1,6 @@
 import { glossaryEntry } from "@aurora/core";
 import { router } from "expo-router";
+import { memo } from "react";
 
 import { colors } from "@/theme";
 
@@ -17,4 +18,4 @@ const InfoButton = ({ term }) => (
     />
 );
 
-export default InfoButton;
+export default memo(InfoButton);

@@ -1,14 +1,13 @@
-import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { TOUCH_SIZE, space } from "@/theme";
+import { TOUCH_SIZE, colors, space } from "@/theme";
 
 import AppText from "./AppText";
 
 /** A quiet line where content would be, with a spinner while it is `busy`. */
 const Placeholder = ({ busy = false, children }) => (
     <View style={styles.row}>
-        {busy && <ActivityIndicator size={16} aria-label="Working" />}
+        {busy && <ActivityIndicator color={colors.accent} aria-label="Working" />}
         <AppText tone="muted">{children}</AppText>
     </View>
 );

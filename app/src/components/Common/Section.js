@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { Surface } from "react-native-paper";
 
 import { RADIUS, TOUCH_SIZE, colors, space } from "@/theme";
 
@@ -7,7 +6,7 @@ import Term from "./Term";
 
 /** A card, with an optional title, the title's glossary `term`, and an `action` opposite. */
 const Section = ({ title, term, action, children, testID }) => (
-    <Surface elevation={0} style={[styles.card, title && styles.titled]} testID={testID}>
+    <View style={[styles.card, title && styles.titled]} testID={testID}>
         {title && (
             <View style={styles.head}>
                 <Term term={term} variant="titleMedium" role="heading" aria-level={2}>
@@ -17,7 +16,7 @@ const Section = ({ title, term, action, children, testID }) => (
             </View>
         )}
         {children}
-    </Surface>
+    </View>
 );
 
 const styles = StyleSheet.create({

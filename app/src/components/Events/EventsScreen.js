@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Choices from "@/components/Common/Choices";
 import Screen from "@/components/Common/Screen";
+import Staged from "@/components/Common/Staged";
 import ZoneNote from "@/components/Common/ZoneNote";
 import EclipseList from "@/components/Eclipses/EclipseList";
 import useActivePlace from "@/hooks/useActivePlace";
@@ -46,7 +48,9 @@ const EventsScreen = () => {
                 />
             </View>
             {place && <ZoneNote place={place} />}
-            <List place={place} />
+            <Staged first={0}>
+                <List place={place} />
+            </Staged>
         </Screen>
     );
 };
@@ -55,4 +59,4 @@ const styles = StyleSheet.create({
     wide: { marginHorizontal: -space.md }
 });
 
-export default EventsScreen;
+export default memo(EventsScreen);

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AlertsBell from "@/components/Alerts/AlertsBell";
@@ -20,4 +21,4 @@ const styles = StyleSheet.create({
     actions: { flexDirection: "row", marginRight: space.sm }
 });
 
-export default HeaderActions;
+export default memo(HeaderActions);

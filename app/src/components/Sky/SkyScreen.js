@@ -1,5 +1,5 @@
 import { PASS_SOURCES } from "@aurora/core";
-import { useState } from "react";
+import { memo, useState } from "react";
 
 import PlacePrompt from "@/components/Common/PlacePrompt";
 import Screen from "@/components/Common/Screen";
@@ -26,4 +26,4 @@ const SkyScreen = () => {
     );
 };
 
-export default SkyScreen;
+export default memo(SkyScreen);

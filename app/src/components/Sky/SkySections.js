@@ -1,7 +1,7 @@
-import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
+import Staged from "@/components/Common/Staged";
 import ZoneNote from "@/components/Common/ZoneNote";
 import useTonightSky from "@/hooks/useTonightSky";
 import { formatCalendarDate } from "@/utils/time";
@@ -16,11 +16,8 @@ import TwilightCard from "./TwilightCard";
 const SkySections = ({ place, group, onGroupChange }) => {
     const sky = useTonightSky(place);
 
-    // What fills the screen is painted first, and what lies below it follows
-    const showRest = useDeferredValue(true, false);
-
     return (
-        <>
+        <Staged first={2}>
             <View>
                 <AppText tone="muted" testID="sky-night">
                     Night of {formatCalendarDate(sky.date)} · {place.name}
@@ -29,15 +26,12 @@ const SkySections = ({ place, group, onGroupChange }) => {
             </View>
             <MoonCard moon={sky.moon} southern={place.lat < 0} />
             <TwilightCard sky={sky} />
-            {showRest && (
-                <>
-                    <PlanetTable planets={sky.planets} />
-                    <CometList place={place} hasDarkness={sky.dark.length > 0} />
-                    <PassFilter group={group} onChange={onGroupChange} />
-                    <PassList key={group} place={place} group={group} />
-                </>
-            )}
-        </>
+
+            <PlanetTable planets={sky.planets} />
+            <CometList place={place} hasDarkness={sky.dark.length > 0} />
+            <PassFilter group={group} onChange={onGroupChange} />
+            <PassList key={group} place={place} group={group} />
+        </Staged>
     );
 };
 

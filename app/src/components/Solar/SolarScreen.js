@@ -1,6 +1,8 @@
 import { SOLAR_CHANNELS } from "@aurora/core";
+import { memo } from "react";
 
 import Screen from "@/components/Common/Screen";
+import Staged from "@/components/Common/Staged";
 import useFeeds from "@/hooks/useFeeds";
 
 import CmeList from "./CmeList";
@@ -35,20 +37,14 @@ const CARDS = [
 const SolarScreen = () => {
     const feeds = useFeeds(CARDS.flatMap((card) => card.keys));
     return (
-        <Screen
-            testID="solar"
-            feeds={feeds}
-            // As a list, the cards below the fold are drawn after the first paint
-            list={{
-                data: CARDS,
-                keyExtractor: ({ keys }) => keys[0],
-                renderItem: ({ item }) => <FeedCard {...item} feeds={feeds} />,
-                initialNumToRender: 2,
-                maxToRenderPerBatch: 1,
-                removeClippedSubviews: false
-            }}
-        />
+        <Screen testID="solar" feeds={feeds}>
+            <Staged>
+                {CARDS.map((card) => (
+                    <FeedCard key={card.keys[0]} {...card} feeds={feeds} />
+                ))}
+            </Staged>
+        </Screen>
     );
 };
 
-export default SolarScreen;
+export default memo(SolarScreen);

@@ -1,10 +1,11 @@
-import { Animated, StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import Staged from "@/components/Common/Staged";
 import HeaderActions from "@/components/Shell/HeaderActions";
-import useFadeIn from "@/hooks/useFadeIn";
 import { space } from "@/theme";
 
+import FadeIn from "./FadeIn";
 import SkyPicture from "./Picture/SkyPicture";
 import PlaceSwitcher from "./PlaceSwitcher";
 
@@ -12,7 +13,6 @@ const SHARE_OF_SCREEN = 0.68;
 
 /** Tonight's sky from edge to edge, with the header at its top and `children` at its foot. */
 const Hero = ({ place, verdict, children }) => {
-    const opacity = useFadeIn();
     const { height } = useWindowDimensions();
     const { top } = useSafeAreaInsets();
 
@@ -23,9 +23,11 @@ const Hero = ({ place, verdict, children }) => {
                 { minHeight: height * SHARE_OF_SCREEN, paddingTop: top }
             ]}
         >
-            <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
-                <SkyPicture place={place} verdict={verdict} />
-            </Animated.View>
+            <Staged first={0}>
+                <FadeIn>
+                    <SkyPicture place={place} verdict={verdict} />
+                </FadeIn>
+            </Staged>
             <View style={styles.header}>
                 <PlaceSwitcher place={place} />
                 <HeaderActions />

@@ -1,5 +1,5 @@
-import { Redirect, useIsFocused } from "expo-router";
-import { useDeferredValue } from "react";
+import { Redirect } from "expo-router";
+import { memo, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
@@ -19,12 +19,14 @@ const TonightScreen = () => {
     const onboarded = useSelector((state) => state.settings.onboarded);
     const { verdict, feeds, now, settling } = useVerdict(place);
     const insets = useSafeAreaInsets();
-    const focused = useIsFocused();
 
     // The verdict is painted first, and what lies below it follows
-    const showDetails = useDeferredValue(verdict !== null, false) && verdict !== null;
+    const details = useDeferredValue(
+        useMemo(() => verdict && { place, verdict, now }, [place, verdict, now]),
+        null
+    );
 
-    if (!onboarded && !place && focused) return <Redirect href="/onboarding" />;
+    if (!onboarded && !place) return <Redirect href="/onboarding" />;
 
     const hero = (
         <Hero place={place} verdict={verdict}>
@@ -45,9 +47,7 @@ const TonightScreen = () => {
     return (
         <>
             <Screen feeds={feeds} hero={hero} testID="tonight">
-                {showDetails && (
-                    <TonightDetails place={place} verdict={verdict} now={now} />
-                )}
+                {details && <TonightDetails {...details} />}
             </Screen>
             <View style={[styles.statusBarShade, { height: insets.top }]} />
         </>
@@ -65,4 +65,4 @@ const styles = StyleSheet.create({
     }
 });
 
-export default TonightScreen;
+export default memo(TonightScreen);

@@ -1,12 +1,13 @@
 import { FEEDS, HOUR, feedId, isDue, retryTime } from "@aurora/core";
-import { createAction } from "@reduxjs/toolkit";
+import { createAction, prepareAutoBatched } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 
 import { feedCache } from "@/utils/feedCache";
 import { feedStore } from "@/utils/storage/feedStore";
 import { showToast } from "@/utils/toast";
 
-/** Carries `{ id, entry }`: a cache entry, plus whether it is `loading`. */
-export const feedChanged = createAction("feeds/changed");
+/** Carries `{ id, entry }`: a cache entry, plus whether it is `loading`. Drawn once a frame. */
+export const feedChanged = createAction("feeds/changed", prepareAutoBatched());
 
 /** Carries the id that has left the cache. */
 export const feedDropped = createAction("feeds/dropped");
@@ -20,6 +21,18 @@ const forState = (key, entry, loading) =>
 const inOutage = (feeds) =>
     Object.values(feeds).some(({ failure }) => failure && Date.now() - failure.at < HOUR);
 
+/** Shows the cached copies of `[key, params]` feeds, without fetching. */
+export const showCachedFeeds = (requests) => (dispatch) =>
+    Promise.all(
+        requests.map(async ([key, params]) => {
+            const entry = await feedCache.peek(key, params);
+            const due = isDue(FEEDS[key], entry, Date.now());
+            dispatch(
+                feedChanged({ id: feedId(key, params), entry: forState(key, entry, due) })
+            );
+        })
+    );
+
 /** Shows a feed's cached copy at once, then fetches it if it is due or `force` allows. */
 export const syncFeed =
     (key, params, force = false) =>
@@ -27,9 +40,9 @@ export const syncFeed =
         const id = feedId(key, params);
         const cached = await feedCache.peek(key, params);
         const due = isDue(FEEDS[key], cached, Date.now(), force);
-        const shown = getState().feeds[id];
-        if (!shown || shown.fetchedAt !== cached.fetchedAt || (due && !shown.loading)) {
-            dispatch(feedChanged({ id, entry: forState(key, cached, due) }));
+        const current = forState(key, cached, due);
+        if (!shallowEqual(getState().feeds[id], current)) {
+            dispatch(feedChanged({ id, entry: current }));
         }
         if (!due) return;
 
