@@ -27,11 +27,7 @@ beforeEach(async () => {
 
 const openSolar = async () => {
     await launch({ path: "/solar" });
-    // The list draws its cards a few at a time, once it has a size
-    const list = screen.getByTestId("solar");
-    fireEvent(list, "layout", { nativeEvent: { layout: { width: 390, height: 844 } } });
-    fireEvent(list, "contentSizeChange", 390, 800);
-    for (let batch = 0; batch < 6; batch++) await settle();
+    await settle();
 };
 
 test("a new frame replaces the channel's last one on disk", async () => {

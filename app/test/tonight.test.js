@@ -58,6 +58,7 @@ test("pulling to refresh while offline keeps the verdict and says how old it is"
     await settle(5000);
     fixtureClient.offline = true;
     await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await settle();
 
     expect(screen.getByText(/^Data from \d\d:\d\d$/)).toBeOnTheScreen();
     expect(screen.getByTestId("verdict-label")).toHaveTextContent("Great");

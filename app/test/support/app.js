@@ -22,8 +22,15 @@ export const reinstall = async () => {
     Object.assign(fixtureClient, { offline: false, urls: [] });
 };
 
+// Screens mount one card a frame, and React draws only between steps
+const STEPS = 15;
+
 /** Lets pending work run, with the fake clock moved on by `ms`. */
-export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const settle = async (ms = 300) => {
+    for (let step = 0; step < STEPS; step++) {
+        await act(() => jest.advanceTimersByTimeAsync(ms / STEPS));
+    }
+};
 
 /** Starts the real app at a route, on a fresh install that has these places saved. */
 export const launch = async ({
