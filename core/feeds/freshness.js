@@ -49,12 +49,14 @@ export const isDue = (feed, entry, now, force) => {
 
 /**
  * Whether cached data can pass as current: `{ stale, frozen, asOf }`. A feed is frozen when
- * the times inside it have stopped, and `asOf` is then the last of them.
+ * the times inside it have stopped or disagree with the clock, and `asOf` is then the last of them.
  */
 export const freshness = (feed, { fetchedAt, dataTime, failure }, now) => {
     if (fetchedAt === null) return { stale: false, frozen: false, asOf: null };
-    const frozen = dataTime !== null && now - dataTime > feed.frozenMs;
-    const frozenWhenFetched = frozen && fetchedAt - dataTime > feed.frozenMs;
+    const outOfStep = (time) =>
+        dataTime !== null && Math.abs(time - dataTime) > feed.frozenMs;
+    const frozen = outOfStep(now);
+    const frozenWhenFetched = frozen && outOfStep(fetchedAt);
     return {
         stale: frozen || failure !== null || now - fetchedAt > feed.refreshMs + GRACE_MS,
         frozen: frozenWhenFetched,

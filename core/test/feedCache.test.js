@@ -95,11 +95,12 @@ test("a feed that answers but has frozen is stale from its own last time", async
     });
 });
 
-test("a clock that is put back does not stop refreshes", async () => {
+test("a clock that is put back does not stop refreshes, and is noticed", async () => {
     const world = setUp();
     await world.after(0);
-    await world.after(-24 * HOUR);
+    const entry = await world.after(-24 * HOUR);
     assert.equal(world.calls.length, 2);
+    assert.equal(freshness(FEEDS.kpMinute, entry, world.now).frozen, true);
 });
 
 test("a corrupt cache row and a full disk are logged, and the data still arrives", async () => {
