@@ -13,6 +13,9 @@ jest.mock("@/components/Solar/Scales", () => () => {
     return null;
 });
 
+// No pictures are needed here
+jest.mock("@/components/Solar/ImageCarousel", () => () => null);
+
 const MIAMI = { name: "Miami", lat: 25.76, lon: -80.19 };
 
 const headline = () => screen.getByTestId("verdict-headline");
