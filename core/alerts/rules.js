@@ -1,3 +1,6 @@
+import { parseTypedNumber } from "../places/typedNumber.js";
+import { flareFlux, parseFlareClass } from "../solar/flareClass.js";
+
 export const KP_RANGE = { min: 1, max: 9 };
 export const SEPARATION_RANGE = { min: 0.1, max: 10 };
 export const PARADE_RANGE = { min: 3, max: 6 };
@@ -27,3 +30,23 @@ export const rulesFrom = (saved) =>
             { ...rule, ...saved?.[rule.kind] }
         ])
     );
+
+/** A minimum flare class as people type it, in its stored form: "m 5" gives "M5". */
+export const parseFlareThreshold = (text) => {
+    const { classLetter, classValue, fluxWm2 } = parseFlareClass(text);
+    if (fluxWm2 < flareFlux("C", 1)) throw new Error("Use class C, M or X.");
+    return classLetter + classValue;
+};
+
+/** A conjunction's separation in degrees, as people type it. */
+export const parseSeparation = (text) =>
+    parseTypedNumber(text, {
+        name: "Separation",
+        ...SEPARATION_RANGE,
+        unit: /(°|º|deg(rees?)?)$/
+    });
+
+/** Whether any rule is on for any of these places. */
+export const alertsAreOn = (rules, places) =>
+    places.some((place) => place.alertsEnabled) &&
+    Object.values(rules).some((rule) => rule.enabled);

@@ -1,0 +1,91 @@
+import { FEEDS } from "../feeds/catalogue/index.js";
+import { freshness } from "../feeds/freshness.js";
+import { flareFlux, mergeFlares, parseFlareClass } from "../solar/flareClass.js";
+import { kpNow, stormLevel } from "../tonight/kpTimeline.js";
+import { HOUR, MINUTE } from "../units.js";
+import { REPEAT_GAP_MS, hasFired } from "./ledger.js";
+import { isQuiet } from "./quietHours.js";
+
+/** The feeds behind each short-notice rule. The first is the one that reports as it happens. */
+export const ALERT_FEEDS = {
+    kp: ["kpMinute", "kpObserved"],
+    flare: ["flareLatest", "flares"]
+};
+
+/** How long a Kp reading, or an alert that could not be delivered, stays worth sending. */
+export const ALERT_LIFE_MS = 30 * MINUTE;
+
+// A phone may poll only once an hour, and most flares are over in twenty minutes
+const FLARE_LIFE_MS = HOUR;
+const FETCH_LIFE_MS = 10 * MINUTE;
+
+// An alert for one of these stands for the milder ones too
+const STORM_KEYS = ["kp", "kp-g4", "kp-g5"];
+
+/** Whether a feed's cache entry was fetched just now, and its own times are moving. */
+export const isLive = (key, entry, now) =>
+    Boolean(entry?.data) &&
+    Math.abs(now - entry.fetchedAt) <= FETCH_LIFE_MS &&
+    !freshness(FEEDS[key], entry, now).frozen;
+
+/** The live event for a storm at this Kp. Reaching G4, and then G5, makes it a new one. */
+export const stormEvent = (kp) => {
+    const tier = Math.max(0, stormLevel(kp) - 3);
+    return { kind: "kp", key: STORM_KEYS[tier], kp, urgent: tier > 0 };
+};
+
+/** The live event for a Flare. It keeps its key as the flare grows. */
+export const flareEvent = ({ start, peak, classLetter, classValue }) => ({
+    kind: "flare",
+    key: `flare-${start}`,
+    start,
+    peak,
+    classLetter,
+    classValue,
+    urgent: classLetter === "X"
+});
+
+/**
+ * What is happening now, from the cache entries of ALERT_FEEDS by key: the present Kp, and
+ * each flare that is running or has just ended. Old readings give nothing.
+ */
+export const liveEvents = (entries, now) => {
+    const dataOf = (key) => (isLive(key, entries[key], now) ? entries[key].data : []);
+    const reading = kpNow(ALERT_FEEDS.kp.flatMap(dataOf), now);
+    const storms = reading && now - reading.time <= ALERT_LIFE_MS ? [reading.kp] : [];
+
+    // The week's list has finished flares with no end, so only the latest can be running
+    const latest = dataOf("flareLatest");
+    const lastSeen = (flare) =>
+        flare.end ?? (latest.includes(flare) ? now : (flare.peak ?? flare.start));
+    const flares = mergeFlares(dataOf("flares"), latest).filter(
+        (flare) =>
+            now - lastSeen(flare) <= FLARE_LIFE_MS &&
+            Math.abs(now - flare.start) < REPEAT_GAP_MS
+    );
+    return [...storms.map(stormEvent), ...flares.map(flareEvent)];
+};
+
+const meets = (event, threshold) =>
+    event.kind === "kp"
+        ? event.kp >= Number(threshold)
+        : flareFlux(event.classLetter, event.classValue) >=
+          parseFlareClass(threshold).fluxWm2;
+
+const coveringKeys = ({ kind, key }) =>
+    kind === "kp" ? STORM_KEYS.slice(STORM_KEYS.indexOf(key)) : [key];
+
+/**
+ * The live events that should alert one user now. `wishes` has their `rules` by kind and their
+ * quiet hours. An event held by quiet hours is not recorded, so it is due when they end.
+ */
+export const dueEvents = (events, wishes, ledger, now, offsetAt) =>
+    events.filter((event) => {
+        const rule = wishes.rules[event.kind];
+        return (
+            rule.enabled &&
+            meets(event, rule.threshold) &&
+            !coveringKeys(event).some((key) => hasFired(ledger, key, now)) &&
+            (event.urgent || !isQuiet(wishes, now, offsetAt))
+        );
+    });
