@@ -1,19 +1,38 @@
+import { router } from "expo-router";
 import { useState } from "react";
+import { useSelector } from "react-redux";
 
 import ActionButton from "@/components/Common/ActionButton";
 import ConfirmDialog from "@/components/Common/ConfirmDialog";
+import Notice from "@/components/Common/Notice";
 import useSave from "@/hooks/useSave";
 import { deleteLocation } from "@/state/actions/locationsActions";
+import { selectLastPlaceIsNeeded } from "@/state/selectors/alertSelectors";
 import { colors } from "@/theme";
 
 const DeleteLocation = ({ place, onDeleted }) => {
     const [asking, setAsking] = useState(false);
+    const isNeeded = useSelector(selectLastPlaceIsNeeded);
     const save = useSave();
 
     const confirm = async () => {
         setAsking(false);
         if (await save(deleteLocation(place.id))) onDeleted();
     };
+
+    if (asking && isNeeded) {
+        return (
+            <Notice
+                title="Turn alerts off first"
+                detail="This is your last location, and your alerts depend on it."
+                action="Alert settings"
+                onAction={() => {
+                    setAsking(false);
+                    router.push("/alert-settings");
+                }}
+            />
+        );
+    }
 
     return (
         <>

@@ -1,10 +1,13 @@
+import { useDispatch } from "react-redux";
+
 import ActionButton from "@/components/Common/ActionButton";
+import { allowNotifications } from "@/state/actions/alertStatusActions";
 import { logProblem } from "@/utils/log";
-import { askForNotifications } from "@/utils/notifications";
 
 const AlertsStep = ({ onDone }) => {
+    const dispatch = useDispatch();
     const allow = async () => {
-        await askForNotifications().catch((error) =>
+        await dispatch(allowNotifications()).catch((error) =>
             logProblem("The notification prompt failed", error)
         );
         onDone();

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 
 import useStartup from "@/hooks/useStartup";
 
+import AlertService from "./AlertService";
 import ScreenError from "./ScreenError";
 
 const SCREEN_OPTIONS = {
@@ -22,13 +23,19 @@ const RootStack = () => {
     if (!ready) return null;
 
     return (
-        <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ScreenError}>
-            <Stack.Screen
-                name="(tabs)"
-                options={{ headerShown: false, title: "Tonight" }}
-            />
-            <Stack.Screen name="onboarding" options={{ headerShown: false }} />
-        </Stack>
+        <>
+            <Stack
+                screenOptions={SCREEN_OPTIONS}
+                unstable_screenErrorBoundary={ScreenError}
+            >
+                <Stack.Screen
+                    name="(tabs)"
+                    options={{ headerShown: false, title: "Tonight" }}
+                />
+                <Stack.Screen name="onboarding" options={{ headerShown: false }} />
+            </Stack>
+            <AlertService />
+        </>
     );
 };
 

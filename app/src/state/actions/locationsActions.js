@@ -11,6 +11,7 @@ import {
     updateLocation
 } from "@/utils/storage/locations";
 
+import { selectLastPlaceIsNeeded } from "../selectors/alertSelectors";
 import { dropFeed } from "./feedsActions";
 
 export const locationsChanged = createAction("locations/changed");
@@ -76,7 +77,11 @@ export const activateLocation = (id) => async (dispatch) => {
     await dispatch(reload());
 };
 
-export const deleteLocation = (id) => async (dispatch) => {
+/** Deletes a Location. The alert service then takes it out of the push registration. */
+export const deleteLocation = (id) => async (dispatch, getState) => {
+    if (selectLastPlaceIsNeeded(getState())) {
+        throw new Error("Turn alerts off before deleting your last location.");
+    }
     await removeLocation(id);
     await dispatch(reload());
 };

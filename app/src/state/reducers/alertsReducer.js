@@ -1,15 +1,35 @@
 import { DEFAULT_RULES, rulesFrom } from "@aurora/core";
 import { createReducer } from "@reduxjs/toolkit";
 
+import { alertStatusChanged } from "../actions/alertStatusActions";
 import { rulesSaved } from "../actions/rulesActions";
 import { savedStateLoaded } from "../actions/startupActions";
 
-export default createReducer({ rules: DEFAULT_RULES }, (builder) =>
+// Each status is null until it has been checked
+const INITIAL = {
+    loaded: false,
+    rules: DEFAULT_RULES,
+    // Notifications are "granted", "denied" or "unasked"
+    access: null,
+    // Background polling is "on", "off", "blocked" or "unsupported"
+    background: null,
+    // Kp and flare alerts come by "push" or "polling", or the backend is "unreachable"
+    delivery: null,
+    // The registration that last failed to reach the backend, as text
+    failedSync: null
+};
+
+export default createReducer(INITIAL, (builder) =>
     builder
-        .addCase(savedStateLoaded, (state, { payload }) => {
-            state.rules = rulesFrom(payload.documents.alertRules);
-        })
+        .addCase(savedStateLoaded, (_, { payload }) => ({
+            ...INITIAL,
+            loaded: true,
+            rules: rulesFrom(payload.documents.alertRules)
+        }))
         .addCase(rulesSaved, (state, { payload }) => {
             state.rules = rulesFrom(payload);
+        })
+        .addCase(alertStatusChanged, (state, { payload }) => {
+            Object.assign(state, payload);
         })
 );

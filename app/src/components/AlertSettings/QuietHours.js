@@ -1,0 +1,55 @@
+import { parseTimeOfDay } from "@aurora/core";
+import { useSelector } from "react-redux";
+
+import AppText from "@/components/Common/AppText";
+import SavedField from "@/components/Common/SavedField";
+import Section from "@/components/Common/Section";
+import useSave from "@/hooks/useSave";
+import { saveQuietTime } from "@/state/actions/quietHoursActions";
+import { saveSettings } from "@/state/actions/settingsActions";
+
+import SwitchRow from "./SwitchRow";
+
+const ON = { quietStart: "23:00", quietEnd: "07:00" };
+const OFF = { quietStart: null, quietEnd: null };
+const LABELS = { quietStart: "Quiet from", quietEnd: "Quiet until" };
+
+const QuietHours = () => {
+    const settings = useSelector((state) => state.settings);
+    const save = useSave();
+    const isOn = settings.quietStart !== null;
+
+    return (
+        <Section>
+            <SwitchRow
+                label="Quiet hours"
+                term="quiet-hours"
+                value={isOn}
+                onChange={(on) => save(saveSettings(on ? ON : OFF))}
+            />
+            {isOn &&
+                Object.entries(LABELS).map(([name, label]) => (
+                    <SavedField
+                        key={name}
+                        label={label}
+                        saved={settings[name]}
+                        parse={parseTimeOfDay}
+                        toAction={(time) => saveQuietTime(name, time)}
+                        keyboardType="numbers-and-punctuation"
+                    />
+                ))}
+            {isOn && settings.quietStart === settings.quietEnd && (
+                <AppText tone="warning">
+                    The two times are the same, so nothing is held.
+                </AppText>
+            )}
+            <AppText variant="bodySmall" tone="muted">
+                {
+                    "On your phone's clock. X-class flares and storms of G4 or more still come through."
+                }
+            </AppText>
+        </Section>
+    );
+};
+
+export default QuietHours;

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import AppText from "@/components/Common/AppText";
+import IconAction from "@/components/Common/IconAction";
+import { colors } from "@/theme";
+
+/** A whole number in a `range`, shown as `text`. `name` labels its two buttons. */
+const Stepper = ({ name, text, value, range, onChange }) => {
+    const step = (icon, verb, next) => {
+        const disabled = next < range.min || next > range.max;
+        return (
+            <IconAction
+                icon={icon}
+                label={`${verb} ${name}`}
+                size={30}
+                color={disabled ? colors.line : colors.text}
+                disabled={disabled}
+                onPress={() => onChange(next)}
+            />
+        );
+    };
+    return (
+        <View style={styles.row}>
+            <AppText variant="bodyLarge" style={styles.text} aria-live="polite">
+                {text}
+            </AppText>
+            {step("minus-circle-outline", "Lower", value - 1)}
+            {step("plus-circle-outline", "Raise", value + 1)}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center" },
+    text: { flex: 1 }
+});
+
+export default Stepper;

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import AppIcon from "@/components/Common/AppIcon";
+import AppText from "@/components/Common/AppText";
+import InfoButton from "@/components/Common/InfoButton";
+import Touchable from "@/components/Common/Touchable";
+import { colors, space } from "@/theme";
+
+/** A switch whose whole row can be tapped, with perhaps an info button for its `term`. */
+const SwitchRow = ({ label, term, variant = "titleMedium", value, onChange }) => (
+    <View style={styles.row}>
+        <Touchable
+            role="switch"
+            aria-checked={value}
+            aria-label={label}
+            style={[styles.row, styles.grow]}
+            onPress={() => onChange(!value)}
+        >
+            <AppIcon
+                name={value ? "toggle-switch" : "toggle-switch-off-outline"}
+                size={40}
+                color={value ? colors.accent : colors.muted}
+            />
+            <AppText variant={variant} style={[styles.grow, styles.label]}>
+                {label}
+            </AppText>
+        </Touchable>
+        {term && <InfoButton term={term} />}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center" },
+    grow: { flex: 1 },
+    label: { marginLeft: space.md }
+});
+
+export default SwitchRow;

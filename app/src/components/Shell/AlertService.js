@@ -1,0 +1,11 @@
+import useAlertChecks from "@/hooks/useAlertChecks";
+import useIncomingAlerts from "@/hooks/useIncomingAlerts";
+
+/** Runs the alerts for as long as the app is open. It draws nothing. */
+const AlertService = () => {
+    useIncomingAlerts();
+    useAlertChecks();
+    return null;
+};
+
+export default AlertService;

@@ -1,0 +1,3 @@
+// A browser runs nothing once the preview is closed
+export const defineBackgroundPoll = () => {};
+export const setBackgroundPolling = async () => "unsupported";

@@ -1,0 +1,49 @@
+import { SECOND } from "@aurora/core";
+import difference from "lodash/difference";
+import { Platform } from "react-native";
+
+import { readPushToken } from "../notifications";
+import { phoneZone } from "../phoneClock";
+import { readInstall, readRegisteredPlaces, saveRegisteredPlaces } from "./install";
+
+const TOKEN_TIMEOUT_MS = 5 * SECOND;
+
+// With no connection, iOS neither gives a token nor fails
+const pushTokenInTime = () =>
+    new Promise((resolve, reject) => {
+        const late = new Error("The system gave no push token");
+        const timer = setTimeout(() => reject(late), TOKEN_TIMEOUT_MS);
+        readPushToken()
+            .then(resolve, reject)
+            .finally(() => clearTimeout(timer));
+    });
+
+/**
+ * Brings the backend into line with `fields`, from `registrationFields`, and resolves to its
+ * reply. Null `fields` withdraw the install. What the backend may hold is stored before it is
+ * sent, so whatever fails here is taken up again by the next call, even after a restart.
+ */
+export const syncRegistration = async (gateway, fields, fired) => {
+    const held = await readRegisteredPlaces();
+    if (!fields && held.length === 0) return null;
+
+    const { installId } = await readInstall();
+    if (!fields) {
+        await gateway.unregister(installId);
+        await saveRegisteredPlaces([]);
+        return null;
+    }
+
+    const wanted = fields.locations.map(({ id }) => id);
+    for (const id of difference(held, wanted)) await gateway.unregister(installId, id);
+    const pushToken = await pushTokenInTime();
+    await saveRegisteredPlaces(wanted);
+    return gateway.register({
+        ...fields,
+        installId,
+        platform: Platform.OS,
+        pushToken,
+        timeZone: phoneZone(),
+        fired
+    });
+};
