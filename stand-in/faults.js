@@ -7,7 +7,9 @@ const reversed = (text) => {
     if (!isJson(text)) return text.trimEnd().split("\n").reverse().join("\n");
     const body = JSON.parse(text);
     if (Array.isArray(body.coordinates)) body.coordinates.reverse();
-    for (const column of Object.values(body.hourly ?? {})) column.reverse();
+    for (const point of [body].flat()) {
+        for (const column of Object.values(point.hourly ?? {})) column.reverse();
+    }
     return JSON.stringify(Array.isArray(body) ? body.reverse() : body);
 };
 
