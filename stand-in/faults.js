@@ -18,10 +18,13 @@ const withNaN = (text) =>
         ? text.replace(/([:,[]\s*)-?\d+(\.\d+)?(e-?\d+)?(?=\s*[,}\]])/, "$1NaN")
         : text.replace(/\d+\.\d+/, "NaN");
 
+// A first line with a decimal in it is a row of a table that has no names
+const HEADER_LINE = /^(?!.*\d\.\d).*/;
+
 const renamed = (text) =>
     isJson(text)
         ? text.replace(/"([A-Za-z][\w .-]*)"(?=\s*[:,\]])/g, '"$1_v2"')
-        : text.replace(/^.*/, (header) => header.replace(/\w+/g, "$&_v2"));
+        : text.replace(HEADER_LINE, (header) => header.replace(/\w+/g, "$&_v2"));
 
 /** The ways a provider fails. Each takes the response and the body that it should have sent. */
 export const FAULTS = {
