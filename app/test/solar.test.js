@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from "@aurora/core";
 import { File } from "expo-file-system";
-import { fireEvent, screen, within } from "expo-router/testing-library";
+import { screen, within } from "expo-router/testing-library";
 import { Image } from "react-native";
 
 import {

@@ -32,6 +32,12 @@ export const nightStart = (place, time) => {
     return Math.floor((time - noon) / DAY) * DAY + noon;
 };
 
+/** The date at the place, as YYYY-MM-DD, of the evening of the night that holds `time`. */
+export const eveningDate = (place, time) =>
+    new Date(nightStart(place, time) + (wrap180(place.lon) / 15) * HOUR)
+        .toISOString()
+        .slice(0, 10);
+
 /** The sky from the solar noon before `time` to the next, with the Sun's track. */
 export const nightAt = (place, time) => {
     const start = nightStart(place, time);

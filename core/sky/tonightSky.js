@@ -1,9 +1,9 @@
-import { HOUR, wrap180 } from "../units.js";
 import { bestView } from "./bestView.js";
 import {
     HORIZON_DEG,
     PLANETS,
     SUN_LEVELS,
+    eveningDate,
     moonOver,
     nightSky,
     tonightAt
@@ -48,11 +48,10 @@ export const tonightSky = (place, now) => {
     const bands = lightBands(night);
     const moon = moonOver(night);
     const afterDusk = night.sunCurve.below(SUN_LEVELS.civil);
-    const noon = new Date(night.start + (wrap180(place.lon) / 15) * HOUR);
 
     return {
         ...sky,
-        date: noon.toISOString().slice(0, 10),
+        date: eveningDate(place, night.start),
         bands,
         dark: night.dark,
         sun: { ...sky.sun, ...presence(night, bands[0].spans) },

@@ -1,9 +1,8 @@
 import moment from "moment";
 
 import { nextDarkNight } from "../sky/darkness.js";
-import { moonOver, nightAt, tonightAt } from "../sky/night.js";
+import { eveningDate, moonOver, nightAt, tonightAt } from "../sky/night.js";
 import { overlapSpans } from "../sky/spans.js";
-import { HOUR, wrap180 } from "../units.js";
 import { auroraTier, whereToLook } from "./aurora.js";
 import { scoreHours } from "./hours.js";
 import { kpTimeline } from "./kpTimeline.js";
@@ -49,13 +48,9 @@ const scoreRange = (hours) => {
     return range.low < range.high ? range : null;
 };
 
-/** The calendar date of a night's evening at the place, as a UTC moment. */
-const eveningOf = (place, night) =>
-    moment.utc(night.start + (wrap180(place.lon) / 15) * HOUR);
-
 const withoutDarkness = (place, night) => {
     const returns = nextDarkNight(place, night.end);
-    const date = eveningOf(place, returns).format("D MMMM");
+    const date = moment.utc(eveningDate(place, returns.start)).format("D MMMM");
     return {
         label: "Not tonight – no darkness",
         score: 0,
@@ -128,7 +123,7 @@ const verdictFor = (night, { place, now, kp, ovation, clouds }) => {
         night: {
             start: night.start,
             end: night.end,
-            date: eveningOf(place, night).format("YYYY-MM-DD")
+            date: eveningDate(place, night.start)
         },
         dark: spans.length ? { start: spans[0].start, end: spans.at(-1).end } : null,
         moon: {

@@ -2,7 +2,7 @@ import minBy from "lodash/minBy.js";
 
 import { DAY, HOUR, MINUTE, RAD } from "../../units.js";
 import { sampleCurve } from "../crossings.js";
-import { MOON_RADIUS_AU, PLANETS, SUN_LEVELS } from "../night.js";
+import { MOON_RADIUS_AU, PLANETS, SUN_LEVELS, eveningDate } from "../night.js";
 import { overlapSpans } from "../spans.js";
 import {
     createEphemeris,
@@ -14,7 +14,7 @@ import {
 } from "./ephemeris.js";
 import { conjunctionMerit } from "./merit.js";
 import { timesAcross } from "./pieces.js";
-import { eveningDate, findRuns } from "./runs.js";
+import { findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
 export const CONJUNCTION_MIN_ALT_DEG = 5;

@@ -1,11 +1,11 @@
 import maxBy from "lodash/maxBy.js";
 
 import { HOUR, MINUTE } from "../../units.js";
-import { HORIZON_DEG, PLANETS, SUN_LEVELS } from "../night.js";
+import { HORIZON_DEG, PLANETS, SUN_LEVELS, eveningDate } from "../night.js";
 import { loadEphemeris, searchedNight } from "./ephemeris.js";
 import { PARADE_CLEAR_DEG, paradeMerit } from "./merit.js";
 import { timesAcross } from "./pieces.js";
-import { eveningDate, findRuns } from "./runs.js";
+import { findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
 // Between two looks a planet can graze the horizon unseen by 0.03 degrees at most

@@ -1,16 +1,8 @@
-import moment from "moment";
-
-import { DAY, HOUR, wrap180 } from "../../units.js";
+import { DAY } from "../../units.js";
 import { nightStart } from "../night.js";
 
 // How many nights a run is followed beyond either end of the search
 const MAX_OVERRUN = 366;
-
-/** The date at the place, as YYYY-MM-DD, of the evening of the night that holds `time`. */
-export const eveningDate = (place, time) =>
-    moment
-        .utc(nightStart(place, time) + (wrap180(place.lon) / 15) * HOUR)
-        .format("YYYY-MM-DD");
 
 /**
  * Joins what is seen on consecutive nights into runs, pausing after each night.
