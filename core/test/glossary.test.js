@@ -1,5 +1,8 @@
 import assert from "node:assert/strict";
+import { readFileSync, readdirSync } from "node:fs";
+import { join } from "node:path";
 import { test } from "node:test";
+import { fileURLToPath } from "node:url";
 
 import { GLOSSARY, glossaryEntry, searchGlossary } from "../index.js";
 
@@ -21,4 +24,24 @@ test("keys and searches ignore case, and titles come first", () => {
     assert.ok(searchGlossary("tromso").some((entry) => entry.key === "kp"));
     assert.equal(searchGlossary("").length, GLOSSARY.length);
     assert.deepEqual(searchGlossary("zzzz"), []);
+});
+
+test("every term named in the source is in the glossary", () => {
+    const folders = ["../../app/src/", "../feeds/", "../sky/", "../tonight/", "../alerts/"];
+    const terms = folders
+        .map((folder) => fileURLToPath(new URL(folder, import.meta.url)))
+        .flatMap((folder) =>
+            readdirSync(folder, { recursive: true })
+                .filter((file) => /(?<!\.generated)\.js$/.test(file))
+                .map((file) => readFileSync(join(folder, file), "utf8"))
+        )
+        // term="kp", term: "kp", and either side of a condition in term={...}
+        .flatMap((source) => source.match(/\bterm(="[^"]+"|: "[^"]+"|=\{[^}]+\})/g) ?? [])
+        .flatMap((use) => use.match(/(?<=(term=|[?:] )")[^"]+/g) ?? []);
+
+    assert.ok(new Set(terms).size > 40);
+    assert.deepEqual(
+        terms.filter((term) => !glossaryEntry(term)),
+        []
+    );
 });
