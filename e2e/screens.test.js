@@ -93,7 +93,9 @@ const checkEveryScreen = async (app, { utc = false, withData = false } = {}) => 
 };
 
 test("the list of screens has every route", () => {
-    const routes = readdirSync(new URL("../app/app", import.meta.url), { recursive: true })
+    const routes = readdirSync(new URL("../app/app", import.meta.url), {
+        recursive: true
+    })
         .filter((file) => /(?<!_layout)\.js$/.test(file))
         .map((file) => file.replaceAll("\\", "/").replace(/\.js$/, ""));
     assert.deepEqual(new Set(SCREENS.map(({ route }) => route)), new Set(routes));

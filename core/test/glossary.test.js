@@ -27,7 +27,13 @@ test("keys and searches ignore case, and titles come first", () => {
 });
 
 test("every term named in the source is in the glossary", () => {
-    const folders = ["../../app/src/", "../feeds/", "../sky/", "../tonight/", "../alerts/"];
+    const folders = [
+        "../../app/src/",
+        "../feeds/",
+        "../sky/",
+        "../tonight/",
+        "../alerts/"
+    ];
     const terms = folders
         .map((folder) => fileURLToPath(new URL(folder, import.meta.url)))
         .flatMap((folder) =>

@@ -1,3 +1,5 @@
+import upperFirst from "lodash/upperFirst";
+
 import { formatCalendarDate } from "./time";
 
 // A place far from any town is named by its coordinates, which must not be published
@@ -15,6 +17,11 @@ export const cardText = ({ place, verdict, event, format }) => {
         const text = format.range(start, end);
         return /UTC|GMT/.test(text) ? text : `${text} ${format.zoneName(start)}`;
     };
+    // The best window already says when to look for aurora
+    const eventDetail = () =>
+        event.kind === "aurora"
+            ? upperFirst(event.where)
+            : `${zoned(event.start, event.end)}, ${event.where}`;
     const { window } = verdict;
     const sources = ["NOAA SWPC", "Open-Meteo.com", CREDITS[event?.kind]].filter(Boolean);
 
@@ -26,7 +33,7 @@ export const cardText = ({ place, verdict, event, format }) => {
             window &&
             `Best ${zoned(window.start, window.end)}${verdict.provisional ? " · provisional" : ""}`,
         event: event && `Look for: ${event.title}`,
-        eventDetail: event && `${zoned(event.start, event.end)}, ${event.where}`,
+        eventDetail: event && eventDetail(),
         credit: `Aurora Space Weather · Data: ${sources.join(", ")}`
     };
 };

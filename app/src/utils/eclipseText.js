@@ -1,5 +1,7 @@
 import { MINUTE, SECOND, compassPoint } from "@aurora/core";
+import upperFirst from "lodash/upperFirst";
 
+import { heightWords } from "./skyText";
 import { formatDuration } from "./time";
 
 export const ECLIPSE_DATE = "ddd D MMM YYYY";
@@ -18,7 +20,7 @@ export const formatEclipseLength = (ms) => {
 
 /** Where a risen Sun or Moon is: "32° up, south-east". */
 export const formatSkyPosition = ({ altDeg, azDeg }) =>
-    `${altDeg < 0.5 ? "On the horizon" : `${Math.round(altDeg)}° up`}, ${compassPoint(azDeg)}`;
+    `${upperFirst(heightWords(Math.max(0, altDeg)))}, ${compassPoint(azDeg)}`;
 
 /** A magnitude to three places. A near miss never reads as 1.000. */
 export const formatMagnitude = (magnitude) =>

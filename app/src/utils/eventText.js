@@ -1,4 +1,5 @@
 import { MINUTE, formatSeparation, rateWords } from "@aurora/core";
+import lowerFirst from "lodash/lowerFirst";
 
 import { formatPercent } from "./units";
 
@@ -8,8 +9,9 @@ const SHORT_MS = 30 * MINUTE;
 export const lookTimes = ({ kind, start, end, time }, now, format) => {
     const span =
         start <= now ? `Now until ${format.time(end)}` : format.range(start, end);
-    // Aurora comes in bursts that nobody can time
-    return kind !== "aurora" && end - start > SHORT_MS && time > now
+    // Aurora comes in bursts that nobody can time, and its span is not the best window
+    if (kind === "aurora") return `Likeliest ${lowerFirst(span)}`;
+    return end - start > SHORT_MS && time > now
         ? `${span}, best at ${format.time(time)}`
         : span;
 };
@@ -30,10 +32,6 @@ export const fullTime = (time, format) => format.time(time, "ddd D MMM YYYY, HH:
 /** "1.8° apart", or what happens instead when the Moon is in the way. */
 export const apartWords = ({ separationDeg, occultation }) =>
     occultation ? "Behind the Moon" : `${formatSeparation(separationDeg)} apart`;
-
-/** "32° up", or "below the horizon". */
-export const heightWords = (altDeg) =>
-    altDeg < -1 ? "below the horizon" : `${Math.max(0, Math.round(altDeg))}° up`;
 
 const HIDDEN = {
     daylight: "Not seen from here: the sky never gets dark",

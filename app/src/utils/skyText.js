@@ -12,11 +12,17 @@ export const formatMagnitude = (magnitude) =>
 
 export const formatAltitude = (deg) => (deg < 0.5 ? "<1°" : `${Math.round(deg)}°`);
 
+/** "32° up", "on the horizon" or "below the horizon". */
+export const heightWords = (altDeg) => {
+    if (altDeg < -1) return "below the horizon";
+    return altDeg < 0.5 ? "on the horizon" : `${Math.round(altDeg)}° up`;
+};
+
 /** "35° up in the south-west", or "overhead", where a direction would mislead. */
 export const whereInSky = (altDeg, azDeg) =>
     altDeg > 80
-        ? `${formatAltitude(altDeg)} up, overhead`
-        : `${formatAltitude(altDeg)} up in the ${compassPoint(azDeg)}`;
+        ? `${heightWords(altDeg)}, overhead`
+        : `${heightWords(altDeg)} in the ${compassPoint(azDeg)}`;
 
 /** The optics that something of this magnitude needs, or null if the eye will do. */
 export const aidText = (magnitude) => AIDS[aidNeeded(magnitude)];

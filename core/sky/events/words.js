@@ -16,11 +16,11 @@ export const listNames = (names) =>
 /** An angle between two bodies, such as "0.05°" or "1.3°". */
 export const formatSeparation = (deg) => `${deg.toFixed(deg < 0.095 ? 2 : 1)}°`;
 
-/** "Uranus needs a telescope", or null when none of a list does. */
+/** "Uranus needs a telescope or binoculars", or null when none of a list does. */
 export const telescopeWords = (names) =>
     names.length === 0
         ? null
-        : `${listNames(names)} ${names.length === 1 ? "needs" : "need"} a telescope`;
+        : `${listNames(names)} ${names.length === 1 ? "needs" : "need"} a telescope or binoculars`;
 
 /** A meteor rate no finer than it is known, such as "about 35 an hour". */
 export const rateWords = (perHour) => {

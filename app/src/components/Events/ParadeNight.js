@@ -23,7 +23,7 @@ const ParadeNight = ({ title, view }) => {
                     position={planet}
                     more={[
                         planet.time !== view.time && `at ${format.time(planet.time)}`,
-                        needsTelescope(planet.name) && "needs a telescope"
+                        needsTelescope(planet.name) && "needs a telescope or binoculars"
                     ]
                         .filter(Boolean)
                         .join(", ")}

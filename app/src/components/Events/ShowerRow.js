@@ -2,8 +2,9 @@ import { router } from "expo-router";
 
 import ListRow from "@/components/Common/ListRow";
 import useTimeFormat from "@/hooks/useTimeFormat";
-import { fullTime, heightWords, moonWords, showerRate } from "@/utils/eventText";
+import { fullTime, moonWords, showerRate } from "@/utils/eventText";
 import { eventHref } from "@/utils/skyEvents";
+import { heightWords } from "@/utils/skyText";
 
 const ShowerRow = ({ event, now }) => {
     const format = useTimeFormat();

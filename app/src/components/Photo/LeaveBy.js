@@ -11,7 +11,12 @@ import { formatCountdown } from "@/utils/time";
 
 const wordsFor = (trip, driveMinutes, now, format) => {
     if (!trip) return ["No darkness tonight", "There is no window to leave for."];
-    const allowance = `${driveMinutes} min of driving and ${SETUP_MINUTES} min to set up`;
+    const allowance = [
+        driveMinutes > 0 && `${driveMinutes} min of driving`,
+        `${SETUP_MINUTES} min to set up`
+    ]
+        .filter(Boolean)
+        .join(" and ");
     const ready = `With ${allowance}, you would be ready at ${format.time(trip.readyAt)}`;
     return {
         wait: [
@@ -41,6 +46,11 @@ const LeaveBy = ({ place, window }) => {
                 {figure}
             </AppText>
             <AppText tone="muted">{explanation}</AppText>
+            {trip && place.driveMinutes === 0 && (
+                <AppText tone="muted">
+                    If you have to travel, add your drive time below.
+                </AppText>
+            )}
             {window && (
                 <FactRow
                     label="Best window"

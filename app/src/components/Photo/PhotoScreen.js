@@ -1,4 +1,5 @@
 import AppText from "@/components/Common/AppText";
+import CloudCredit from "@/components/Common/CloudCredit";
 import PlacePrompt from "@/components/Common/PlacePrompt";
 import Screen from "@/components/Common/Screen";
 import useActivePlace from "@/hooks/useActivePlace";
@@ -26,6 +27,7 @@ const PhotoScreen = () => {
                     <LeaveBy place={place} window={verdict.window} />
                     <CameraSettings place={place} kp={verdict.best?.kp ?? null} />
                     <GearFields key={place.id} place={place} />
+                    <CloudCredit />
                 </>
             )}
         </Screen>

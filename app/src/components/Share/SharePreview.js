@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from "react-native";
 
 import ActionButton from "@/components/Common/ActionButton";
+import CloudCredit from "@/components/Common/CloudCredit";
 import Notice from "@/components/Common/Notice";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
@@ -52,6 +53,7 @@ const SharePreview = ({ place, verdict, now, settling }) => {
                     >
                         Share this card
                     </ActionButton>
+                    <CloudCredit />
                 </Screen>
             </View>
         </View>

@@ -30,7 +30,7 @@ const CometList = ({ place, hasDarkness }) => {
                     testID="comet"
                     title={name}
                     lines={[
-                        `Best at ${format.time(time)}, ${whereInSky(altDeg, azDeg)}`,
+                        `Highest at ${format.time(time)}, ${whereInSky(altDeg, azDeg)}`,
                         aidText(magnitude)
                     ]}
                     value={`Mag ${formatMagnitude(magnitude)}`}

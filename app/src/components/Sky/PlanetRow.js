@@ -14,7 +14,7 @@ const advice = (planet, crosses, format) => {
     if (!best) return ["Up only while the sky is too bright"];
     return [
         crosses && presenceText(planet),
-        `Best at ${format.time(best.time)} in the ${compassPoint(best.azDeg)}`,
+        `Highest at ${format.time(best.time)} in the ${compassPoint(best.azDeg)}`,
         aidText(mag)
     ].filter(Boolean);
 };

@@ -44,7 +44,7 @@ const Conditions = ({ place, verdict }) => {
             <FactRow
                 label="Moon"
                 term="moon-phase"
-                value={`${moonPhaseName(moon)}, ${formatPercent(moon.illumination * 100)}`}
+                value={`${moonPhaseName(moon)}, ${formatPercent(moon.illumination * 100)} lit`}
                 detail={dark && moonHours(verdict, format)}
             />
             <FactRow
