@@ -5,10 +5,13 @@ import { formatPercent } from "./units";
 
 const SHORT_MS = 30 * MINUTE;
 
+/** What is left of a span: "21:40–01:00", or "Now until 01:00" once it has begun. */
+export const spanLeft = ({ start, end }, now, format) =>
+    start <= now ? `Now until ${format.time(end)}` : format.range(start, end);
+
 /** When to look tonight, such as "21:40–01:00, best at 23:10" or "Now until 01:00". */
 export const lookTimes = ({ kind, start, end, time }, now, format) => {
-    const span =
-        start <= now ? `Now until ${format.time(end)}` : format.range(start, end);
+    const span = spanLeft({ start, end }, now, format);
     // Aurora comes in bursts that nobody can time, and its span is not the best window
     if (kind === "aurora") return `Likeliest ${lowerFirst(span)}`;
     return end - start > SHORT_MS && time > now

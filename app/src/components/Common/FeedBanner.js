@@ -5,7 +5,7 @@ import Notice from "./Notice";
 
 const subject = (states) => {
     const titles = [...new Set(states.map((state) => state.title))];
-    return titles.length > 2 ? `${titles.length} feeds` : titles.join(" and ");
+    return titles.length > 2 ? `${titles.length} kinds of data` : titles.join(" and ");
 };
 
 /** Says how old the data is, and offers Retry, when any of `feeds` has failed or gone stale. */
@@ -18,6 +18,8 @@ const FeedBanner = ({ feeds }) => {
     const cached = troubled.filter((state) => state.asOf !== null);
     const failed = troubled.filter((state) => state.failure);
     const frozen = troubled.filter((state) => state.frozen && !state.failure);
+    const nothingCached = feeds.states.every((state) => state.asOf === null);
+    const missing = nothingCached ? "No data yet" : "Some data is missing";
     const busy = troubled.some((state) => state.loading);
     const details = [
         failed.length > 0 && `${subject(failed)} could not be updated.`,
@@ -31,7 +33,7 @@ const FeedBanner = ({ feeds }) => {
             title={
                 cached.length
                     ? `Data from ${format.when(Math.min(...cached.map((state) => state.asOf)), now)}`
-                    : "No data yet"
+                    : missing
             }
             detail={busy ? "Updating…" : details.filter(Boolean).join(" ")}
             action="Retry"

@@ -3,7 +3,9 @@ import { bortleOf, bortleWords, formatKp, moonPhaseName } from "@aurora/core";
 import CloudCredit from "@/components/Common/CloudCredit";
 import FactRow from "@/components/Common/FactRow";
 import Section from "@/components/Common/Section";
+import useNow from "@/hooks/useNow";
 import useTimeFormat from "@/hooks/useTimeFormat";
+import { spanLeft } from "@/utils/eventText";
 import { formatPercent } from "@/utils/units";
 
 const moonHours = ({ moon, dark }, format) => {
@@ -15,6 +17,7 @@ const moonHours = ({ moon, dark }, format) => {
 };
 
 const Conditions = ({ place, verdict }) => {
+    const now = useNow();
     const format = useTimeFormat();
     const { best, dark, moon, kpNow } = verdict;
     const cloudPct = best?.cloudPct ?? null;
@@ -39,7 +42,7 @@ const Conditions = ({ place, verdict }) => {
             <FactRow
                 label="Dark"
                 term="dark-window"
-                value={dark ? format.range(dark.start, dark.end) : "Not tonight"}
+                value={dark ? spanLeft(dark, now, format) : "Not tonight"}
             />
             <FactRow
                 label="Moon"
