@@ -24,7 +24,7 @@ const ShowerScreen = () => {
 
     if (!shower) {
         return (
-            <Screen title="Meteor shower">
+            <Screen title="Meteor shower" testID="shower-detail">
                 <MissingEvent show="meteors" detail="The link may be old or mistyped." />
             </Screen>
         );
