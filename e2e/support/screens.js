@@ -51,6 +51,7 @@ export const SCREENS = [
         missing: "/alerts/none",
         shows: /^Bulletin$/
     },
+    { route: "alert-settings", path: "/alert-settings", shows: "alert-settings" },
     { route: "photo", path: "/photo", shows: "photo" },
     { route: "share", path: "/share", shows: /^Share$/ },
     { route: "locations/index", path: "/locations", shows: "locations" },
