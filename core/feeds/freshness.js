@@ -20,7 +20,12 @@ export const nextFailure = (feed, previous, error, now) => {
         count: (previous?.count ?? 0) + 1,
         message: error.message,
         holdMs: Math.min(
-            Math.max(rateLimited, refused, error.retryAfterMs ?? 0),
+            Math.max(
+                rateLimited,
+                refused,
+                feed.failedGapMs ?? 0,
+                error.retryAfterMs ?? 0
+            ),
             24 * HOUR
         )
     };

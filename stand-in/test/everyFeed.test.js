@@ -91,33 +91,29 @@ for (const key of Object.keys(FEEDS)) {
             assert.equal(dataTime, good.dataTime);
         });
 
-        test(
-            "a mutated body is refused in words, or gives data that can be stored",
-            { todo: key === "clouds" && "a time of 1e999 is read as Infinity" },
-            () => {
-                const holds = (edits) => {
-                    let read;
-                    try {
-                        read = readFeed(key, edits.reduce(mutate, body));
-                    } catch (error) {
-                        return assert.equal(error.name, "Error", error.stack);
-                    }
-                    assert.ok(read.dropped >= 0);
-                    JSON.stringify(read.data, (name, value) => {
-                        assert.ok(
-                            value !== undefined &&
-                                (typeof value !== "number" || Number.isFinite(value)),
-                            name
-                        );
-                        return value;
-                    });
-                    assert.ok(!Number.isNaN(FEEDS[key].dataTime?.(read.data)));
-                };
-                assertProperty(
-                    fc.property(fc.array(edit, { minLength: 1, maxLength: 3 }), holds),
-                    body.length > 200000 ? 15 : 100
-                );
-            }
-        );
+        test("a mutated body is refused in words, or gives data that can be stored", () => {
+            const holds = (edits) => {
+                let read;
+                try {
+                    read = readFeed(key, edits.reduce(mutate, body));
+                } catch (error) {
+                    return assert.equal(error.name, "Error", error.stack);
+                }
+                assert.ok(read.dropped >= 0);
+                JSON.stringify(read.data, (name, value) => {
+                    assert.ok(
+                        value !== undefined &&
+                            (typeof value !== "number" || Number.isFinite(value)),
+                        name
+                    );
+                    return value;
+                });
+                assert.ok(!Number.isNaN(FEEDS[key].dataTime?.(read.data)));
+            };
+            assertProperty(
+                fc.property(fc.array(edit, { minLength: 1, maxLength: 3 }), holds),
+                body.length > 200000 ? 15 : 100
+            );
+        });
     });
 }

@@ -66,7 +66,7 @@ const useFeeds = (wanted) => {
             );
             if (heldUntil) {
                 showToast(
-                    `The provider asks us to wait until ${format.time(heldUntil + MINUTE)}.`
+                    `To keep within the provider's limits, try again after ${format.time(heldUntil + MINUTE)}.`
                 );
             }
         };

@@ -41,6 +41,8 @@ export default {
         refreshMs: HOUR,
         // Each of the 100 points counts as a call, and 10,000 calls are allowed a day
         retryGapMs: 20 * MINUTE,
+        // The points of a failed request count too
+        failedGapMs: 2 * MINUTE,
         // The reply starts at the hour in which it was made
         dataTime: (points) => points.find((hours) => hours.length > 0)[0].time,
         frozenMs: 6 * HOUR

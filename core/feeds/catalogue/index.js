@@ -13,7 +13,8 @@ import verdictFeeds from "./verdictFeeds.js";
  * - `variant(params)`, if it is cached once per place or group.
  * - `merge(cached, data, now)`, if a reply tops up the cached data.
  * - `dataTime(data)` and `frozenMs`: it is stale once its own times are that old.
- * - `retryGapMs`, if it must be asked less often than its provider allows.
+ * - `retryGapMs` and `failedGapMs`, if it must wait longer than its provider asks after a
+ *   success or a failure.
  * - `bulky`, if its data is too large to keep in the app's state.
  */
 export const FEEDS = {

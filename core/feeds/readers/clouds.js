@@ -4,7 +4,7 @@ import { SECOND } from "../../units.js";
 import { keepValid, numberIn, parseJson, parseUtc } from "../wire.js";
 
 const hourRow = v.object({
-    time: v.number(),
+    time: v.pipe(v.number(), v.finite()),
     total: numberIn(0, 100),
     low: v.fallback(numberIn(0, 100), null)
 });

@@ -38,8 +38,12 @@ const columnsOf = (line) => ({
 const isListed = (line) => line.trim() !== "" && line[4] !== "D";
 
 /** The Minor Planet Center's CometEls.txt, as CometElements by time of perihelion. */
-export const readComets = (text) =>
-    keepValid(
+export const readComets = (text) => {
+    // A whole line reaches the name, which starts in column 103
+    const lastLine = text.slice(text.lastIndexOf("\n") + 1);
+    if (lastLine.trim() && lastLine.length < 103)
+        throw new Error("The list was cut short");
+    return keepValid(
         text.split("\n").filter(isListed).map(columnsOf),
         cometRow,
         ({ year, month, day, ...elements }) => ({
@@ -50,3 +54,4 @@ export const readComets = (text) =>
         }),
         { timeOf: (comet) => comet.perihelionTime }
     );
+};
