@@ -34,7 +34,7 @@ export const SCREENS = [
         path: "/sky",
         row: "pass",
         missing: "/pass/visual/25544/0",
-        shows: "pass-detail"
+        shows: /^Satellite pass$/
     },
     {
         route: "cme/[id]",
