@@ -61,7 +61,7 @@ export const startServer = async (settings, log) => {
         });
     const delivery = createDelivery(context);
     const jobs = [
-        every(settings.POLL_CRON, createPoller(context)),
+        every(settings.POLL_CRON, createPoller(context, delivery)),
         every("0 * * * *", () => context.registrations.prune(context.clock())),
         // A job for each platform, so that one provider's outage does not hold up the other
         ...push.map((platform) => every("* * * * * *", () => delivery.drain(platform)))

@@ -37,8 +37,9 @@ const setUp = (DATABASE_FILE = ":memory:") => {
     });
     const after = async (ms) => {
         world.now += ms;
-        await createPoller(context)();
-        await createDelivery(context).drain("ios");
+        const delivery = createDelivery(context);
+        await createPoller(context, delivery)();
+        await delivery.drain("ios");
         return world.tries.length;
     };
     return { world, bodies, context, after };

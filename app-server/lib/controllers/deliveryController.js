@@ -24,7 +24,7 @@ const retryDelay = (attempts, retryAfterMs = 0) =>
  */
 export const createDelivery = (context) => {
     const { database, registrations, alerts, channels, settings, clock, log } = context;
-    let stopped = false;
+    let [stopped, held] = [false, false];
 
     const attempt = async (queued) => {
         const now = clock();
@@ -60,7 +60,7 @@ export const createDelivery = (context) => {
         /** Sends every alert that is due to one platform. */
         drain: async (platform) => {
             const tally = {};
-            while (!stopped) {
+            while (!stopped && !held) {
                 const batch = alerts.due(platform, clock(), BATCH_SIZE);
                 if (batch.length === 0) break;
                 const results = await Promise.all(batch.map(attempt));
@@ -72,6 +72,12 @@ export const createDelivery = (context) => {
                 await breathe();
             }
             if (Object.keys(tally).length > 0) log.info({ platform, tally }, "Delivered");
+        },
+
+        /** Starts no batch while `work` runs. There is one thread, so sharing it gains nothing. */
+        holdDuring: (work) => {
+            held = true;
+            return work().finally(() => (held = false));
         },
 
         /** Lets the batches in flight finish, and starts no more. */

@@ -2,10 +2,10 @@ import { dueForRegistration } from "@aurora/core";
 import { setImmediate as breathe } from "node:timers/promises";
 
 // One page is one transaction of some tens of milliseconds, and requests run in between
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 2000;
 
-/** The job that fetches the feeds and queues every alert that is due. */
-export const createPoller = (context) => {
+/** The job that fetches the feeds and queues every alert that is due, ahead of any sending. */
+export const createPoller = (context, delivery) => {
     const { database, registrations, alerts, feeds, channels, clock, log } = context;
 
     const queuePage = database.transaction((page, events, now) => {
@@ -24,10 +24,12 @@ export const createPoller = (context) => {
         const events = await feeds.poll();
         const [now, started] = [clock(), performance.now()];
         let queued = 0;
-        for (const page of registrations.reachablePages(PAGE_SIZE)) {
-            queued += queuePage(page, events, now);
-            await breathe();
-        }
+        await delivery.holdDuring(async () => {
+            for (const page of registrations.reachablePages(PAGE_SIZE)) {
+                queued += queuePage(page, events, now);
+                await breathe();
+            }
+        });
         const ms = Math.round(performance.now() - started);
         log.info({ events: events.map(({ key }) => key), queued, ms }, "Polled");
     };

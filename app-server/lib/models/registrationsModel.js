@@ -30,12 +30,13 @@ export const createRegistrationsModel = (database) => {
     const dropToken = sql(`
         UPDATE registrations SET pushToken = NULL, deadTokenHash = ?
         WHERE installId = ? AND pushToken = ?`);
+    // In the order of the ledger's index, so that a page's alerts are written side by side
     const selectPage = sql(`
-        SELECT rowid, installId, platform, pushToken, choices,
+        SELECT installId, platform, pushToken, choices,
             (SELECT json_group_object(eventKey, firedAt) FROM alerts
                 WHERE alerts.installId = registrations.installId) AS ledger
-        FROM registrations WHERE rowid > ? AND pushToken IS NOT NULL
-        ORDER BY rowid LIMIT ?`);
+        FROM registrations WHERE installId > ? AND pushToken IS NOT NULL
+        ORDER BY installId LIMIT ?`);
 
     const find = (installId) => {
         const row = select.get(installId);
@@ -89,13 +90,13 @@ export const createRegistrationsModel = (database) => {
 
         /** Every `{ registration, ledger }` with a token, read one page at a time. */
         *reachablePages(size) {
-            let rows = selectPage.all(0, size);
+            let rows = selectPage.all("", size);
             while (rows.length > 0) {
                 yield rows.map((row) => ({
                     registration: fromRow(row),
                     ledger: JSON.parse(row.ledger)
                 }));
-                rows = selectPage.all(rows.at(-1).rowid, size);
+                rows = selectPage.all(rows.at(-1).installId, size);
             }
         }
     };
