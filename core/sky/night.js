@@ -1,6 +1,7 @@
 import { Illumination, KM_PER_AU } from "astronomy-engine";
 
-import { DAY, HOUR, RAD, wrap180 } from "../units.js";
+import { zoneOffset } from "../places/zones.js";
+import { DAY, HOUR, MINUTE, RAD, wrap180 } from "../units.js";
 import { skyOver } from "./track.js";
 
 export const PLANETS = [
@@ -33,10 +34,13 @@ export const nightStart = (place, time) => {
 };
 
 /** The date at the place, as YYYY-MM-DD, of the evening of the night that holds `time`. */
-export const eveningDate = (place, time) =>
-    new Date(nightStart(place, time) + (wrap180(place.lon) / 15) * HOUR)
-        .toISOString()
-        .slice(0, 10);
+export const eveningDate = (place, time) => {
+    const noon = nightStart(place, time);
+    // The date line bends, so longitude alone is a day out in Tonga and Samoa
+    const aheadMinutes =
+        (place.zone ? zoneOffset(place.zone, noon) : null) ?? wrap180(place.lon) * 4;
+    return new Date(noon + aheadMinutes * MINUTE).toISOString().slice(0, 10);
+};
 
 /** The sky from the solar noon before `time` to the next, with the Sun's track. */
 export const nightAt = (place, time) => {

@@ -195,6 +195,15 @@ test("tonight is the rest of this night at 02:00, and the next night after dawn"
     );
 });
 
+test("a night is dated by the place's own calendar where the date line bends", () => {
+    const tonga = { lat: -21.14, lon: -175.2, zone: "Pacific/Tongatapu" };
+    const thursdayEvening = Date.parse("2027-01-07T20:00+13:00");
+    assert.equal(
+        tonightVerdict({ place: tonga, now: thursdayEvening }).night.date,
+        "2027-01-07"
+    );
+});
+
 test("slivers under 20 minutes join their neighbours", () => {
     const minutes = (start, end) =>
         cutAtHours({ start: start * MINUTE, end: end * MINUTE }).map(

@@ -113,9 +113,6 @@ const verdictFor = (night, { place, now, kp, ovation, clouds }) => {
     const verdict = hours.length
         ? withDarkness(place, magnetic, hours, timeline.current)
         : withoutDarkness(place, night);
-    const bestTime = verdict.best
-        ? (verdict.best.start + verdict.best.end) / 2
-        : night.midnight;
 
     return {
         ...verdict,
@@ -127,7 +124,7 @@ const verdictFor = (night, { place, now, kp, ovation, clouds }) => {
         },
         dark: spans.length ? { start: spans[0].start, end: spans.at(-1).end } : null,
         moon: {
-            ...moon.phaseAt(bestTime),
+            ...moon.phaseAt(night.midnight),
             up: overlapSpans(moon.curve.above(moon.riseDeg), spans)
         },
         kpNow: timeline.current

@@ -109,7 +109,7 @@ const skyNotes = (best, place) => {
             text:
                 moonUp === 0
                     ? "The Moon is down in the best hour."
-                    : `The Moon is ${percent(illumination * 100)} lit and up ${moonShare} the best hour.`
+                    : `The Moon is up ${moonShare} the best hour, when it is ${percent(illumination * 100)} lit.`
         },
         !best.fullyDark && {
             term: "twilight",

@@ -11,7 +11,7 @@ const variants = StyleSheet.create(
     Object.fromEntries(
         Object.entries(paperTheme.fonts).map(([variant, font]) => [
             variant,
-            { ...font, flexShrink: 1 }
+            { ...font, flexShrink: 1, minWidth: 0 }
         ])
     )
 );
