@@ -16,7 +16,6 @@ import useWhileFocused from "./useWhileFocused";
  *
  * - `data`: each feed's records by key, null until there are some (and always, if `bulky`).
  * - `states`: each feed's `{ key, params, title, fetchedAt, loading, failure, stale, frozen, asOf }`.
- * - `ready`: whether the cache has been read.
  * - `retry(states)`: fetches those feeds, or all of them, now.
  */
 const useFeeds = (wanted) => {
@@ -70,7 +69,7 @@ const useFeeds = (wanted) => {
                 );
             }
         };
-        return { data, states, ready: entries.every(Boolean), retry };
+        return { data, states, retry };
     }, [dispatch, entries, format, now, requests]);
 };
 

@@ -1,13 +1,13 @@
 import { HOUR, MINUTE, zoneOffset } from "@aurora/core";
 import moment from "moment";
 
-const localOffset = (time) => moment(time).utcOffset();
+import { phoneOffset } from "./phoneClock";
 
 /** Whether the phone's clock shows this time twice, on the night that it is put back. */
 const isRepeated = (time) => {
     const putBack =
-        (localOffset(time - 3 * HOUR) - localOffset(time + 3 * HOUR)) * MINUTE;
-    return putBack > 0 && localOffset(time - putBack) !== localOffset(time + putBack);
+        (phoneOffset(time - 3 * HOUR) - phoneOffset(time + 3 * HOUR)) * MINUTE;
+    return putBack > 0 && phoneOffset(time - putBack) !== phoneOffset(time + putBack);
 };
 
 const offsetName = (time) =>
@@ -53,7 +53,7 @@ export const createTimeFormat = (timeMode) => {
             at(value).isSame(at(now), "day") ? time(value) : dateTime(value),
         /** "21:40–01:00" */
         range: (start, end) => {
-            const changes = !isUtc && localOffset(start) !== localOffset(end);
+            const changes = !isUtc && phoneOffset(start) !== phoneOffset(end);
             const from = at(start).format("HH:mm") + (changes ? suffix(start, true) : "");
             return `${from}–${at(end).format("HH:mm")}${suffix(end, changes)}`;
         },
@@ -62,7 +62,7 @@ export const createTimeFormat = (timeMode) => {
         /** The line that warns when a place keeps another time than the phone, or null. */
         zoneNote: (place, now) => {
             const there = isUtc ? null : zoneOffset(place.zone, now);
-            const ahead = there === null ? 0 : there - localOffset(now);
+            const ahead = there === null ? 0 : there - phoneOffset(now);
             if (ahead === 0) return null;
             const gap = formatDuration(Math.abs(ahead) * MINUTE);
             return `Times are in your phone's zone. ${place.name} is ${gap} ${ahead > 0 ? "ahead" : "behind"}.`;

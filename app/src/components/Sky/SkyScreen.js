@@ -3,6 +3,7 @@ import { memo, useState } from "react";
 
 import PlacePrompt from "@/components/Common/PlacePrompt";
 import Screen from "@/components/Common/Screen";
+import Staged from "@/components/Common/Staged";
 import useActivePlace from "@/hooks/useActivePlace";
 import useFeeds from "@/hooks/useFeeds";
 
@@ -18,7 +19,9 @@ const SkyScreen = () => {
     return (
         <Screen feeds={feeds} testID="sky">
             {place ? (
-                <SkySections place={place} group={group} onGroupChange={setGroup} />
+                <Staged first={0}>
+                    <SkySections place={place} group={group} onGroupChange={setGroup} />
+                </Staged>
             ) : (
                 <PlacePrompt detail="The Moon, planets and satellites rise at different times in each place." />
             )}

@@ -2,6 +2,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 
 import env from "@/env";
 
+import { takingTurns } from "../turns";
 import { MIGRATIONS } from "./migrations";
 
 // expo-sqlite's own helper always rolls back, and after a full disk, when SQLite has done so
@@ -33,7 +34,7 @@ export const migrate = async (database, steps = MIGRATIONS) => {
 };
 
 let database = null;
-let queue = Promise.resolve();
+const inTurn = takingTurns();
 
 const open = async () => {
     // Made-up data gets its own file, so that it can never be shown as real
@@ -48,11 +49,8 @@ const open = async () => {
  * Runs `work(database)` when all earlier work is done. A transaction takes in
  * whatever else runs on the connection meanwhile, so nothing may overlap.
  */
-export const withDatabase = (work) => {
-    const run = async () => work((database ??= await open()));
-    queue = queue.then(run, run);
-    return queue;
-};
+export const withDatabase = (work) =>
+    inTurn(async () => work((database ??= await open())));
 
 /** Like `withDatabase`, with all of the work stored or none of it. */
 export const inTransaction = (work) => withDatabase((opened) => transact(opened, work));
