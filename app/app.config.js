@@ -22,9 +22,8 @@ module.exports = {
         package: "app.auroraspaceweather",
         adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: NIGHT },
         googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-        // Libraries ask for these; a position good to a kilometre or two is enough
+        // Libraries ask for these, and the app has no use for them
         blockedPermissions: [
-            "android.permission.ACCESS_FINE_LOCATION",
             "android.permission.READ_EXTERNAL_STORAGE",
             "android.permission.SYSTEM_ALERT_WINDOW",
             "android.permission.WRITE_EXTERNAL_STORAGE"

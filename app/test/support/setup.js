@@ -12,7 +12,7 @@ jest.mock("expo-crypto", () => ({
 }));
 
 jest.mock("expo-location", () => ({
-    Accuracy: { Low: 2 },
+    Accuracy: { High: 4 },
     requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
     getLastKnownPositionAsync: jest.fn(async () => null),
     getCurrentPositionAsync: jest.fn()
