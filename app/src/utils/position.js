@@ -1,20 +1,18 @@
 import { MINUTE, SECOND } from "@aurora/core";
 import * as Location from "expo-location";
 
+import { withinTime } from "./timeLimit";
+
 const FIX_TIMEOUT_MS = 30 * SECOND;
 const OTHER_WAYS = "Search for a place or type its coordinates.";
 
 // Anything less than High leaves GPS off on Android, and dark sites have no Wi-Fi or masts
 const freshFix = () =>
-    new Promise((resolve, reject) => {
-        const timer = setTimeout(
-            () => reject(new Error("No fix in time")),
-            FIX_TIMEOUT_MS
-        );
-        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-            .then(resolve, reject)
-            .finally(() => clearTimeout(timer));
-    });
+    withinTime(
+        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+        FIX_TIMEOUT_MS,
+        "No fix in time"
+    );
 
 /** Asks for the phone's position: `{ lat, lon, elevationM }`. Its errors say what to do instead. */
 export const readDevicePosition = async () => {

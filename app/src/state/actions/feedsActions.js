@@ -21,32 +21,29 @@ const forState = (key, entry, loading) =>
 const inOutage = (feeds) =>
     Object.values(feeds).some(({ failure }) => failure && Date.now() - failure.at < HOUR);
 
+/** Shows a feed's cached copy, and resolves to whether the feed is due. */
+const showCached = (key, params, force) => async (dispatch, getState) => {
+    const id = feedId(key, params);
+    const cached = await feedCache.peek(key, params);
+    const due = isDue(FEEDS[key], cached, Date.now(), force);
+    const entry = forState(key, cached, due);
+    if (!shallowEqual(getState().feeds[id], entry)) dispatch(feedChanged({ id, entry }));
+    return due;
+};
+
 /** Shows the cached copies of `[key, params]` feeds, without fetching. */
 export const showCachedFeeds = (requests) => (dispatch) =>
-    Promise.all(
-        requests.map(async ([key, params]) => {
-            const entry = await feedCache.peek(key, params);
-            const due = isDue(FEEDS[key], entry, Date.now());
-            dispatch(
-                feedChanged({ id: feedId(key, params), entry: forState(key, entry, due) })
-            );
-        })
-    );
+    Promise.all(requests.map(([key, params]) => dispatch(showCached(key, params))));
 
 /** Shows a feed's cached copy at once, then fetches it if it is due or `force` allows. */
 export const syncFeed =
     (key, params, force = false) =>
     async (dispatch, getState) => {
-        const id = feedId(key, params);
-        const cached = await feedCache.peek(key, params);
-        const due = isDue(FEEDS[key], cached, Date.now(), force);
-        const current = forState(key, cached, due);
-        if (!shallowEqual(getState().feeds[id], current)) {
-            dispatch(feedChanged({ id, entry: current }));
-        }
+        const due = await dispatch(showCached(key, params, force));
         if (!due) return;
 
         const entry = await feedCache.refresh(key, params, { force });
+        const id = feedId(key, params);
         const { feeds } = getState();
         if (!feeds[id]) return;
         if (entry.failure && !inOutage(feeds)) {

@@ -4,19 +4,14 @@ import { Platform } from "react-native";
 
 import { readPushToken } from "../notifications";
 import { phoneZone } from "../phoneClock";
+import { withinTime } from "../timeLimit";
 import { readInstall, readRegisteredPlaces, saveRegisteredPlaces } from "./install";
 
 const TOKEN_TIMEOUT_MS = 5 * SECOND;
 
 // With no connection, iOS neither gives a token nor fails
 const pushTokenInTime = () =>
-    new Promise((resolve, reject) => {
-        const late = new Error("The system gave no push token");
-        const timer = setTimeout(() => reject(late), TOKEN_TIMEOUT_MS);
-        readPushToken()
-            .then(resolve, reject)
-            .finally(() => clearTimeout(timer));
-    });
+    withinTime(readPushToken(), TOKEN_TIMEOUT_MS, "The system gave no push token");
 
 /**
  * Brings the backend into line with `fields`, from `registrationFields`, and resolves to its
