@@ -1,5 +1,7 @@
 import { isRunningInExpoGo } from "expo";
+import { Stack, router } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { useEffect, useState } from "react";
 import { Provider } from "react-redux";
 
 import WorldMap from "@/components/Map/WorldMap";
@@ -28,29 +30,27 @@ const ACROSS_180 = {
     ]
 };
 
+let redraw;
+const BandMap = () => {
+    const [geometry, setGeometry] = useState(ACROSS_180);
+    useEffect(() => void (redraw = setGeometry), []);
+    return (
+        <Provider store={store}>
+            <WorldMap
+                label="A band"
+                layers={[{ key: "band", geometry, color: "#5fe3a8", opacity: 0.5 }]}
+                pin={{ lat: -45, lon: 170 }}
+                focus={{ lat: -45, lon: 175, radiusDeg: 30 }}
+            />
+        </Provider>
+    );
+};
+
 const showMap = async ({ key = true, expoGo = false } = {}) => {
     await reinstall();
     env.HAS_MAPS_KEY = key;
     isRunningInExpoGo.mockReturnValue(expoGo);
-    renderRouter({
-        index: () => (
-            <Provider store={store}>
-                <WorldMap
-                    label="A band"
-                    layers={[
-                        {
-                            key: "band",
-                            geometry: ACROSS_180,
-                            color: "#5fe3a8",
-                            opacity: 0.5
-                        }
-                    ]}
-                    pin={{ lat: -45, lon: 170 }}
-                    focus={{ lat: -45, lon: 175, radiusDeg: 30 }}
-                />
-            </Provider>
-        )
-    });
+    renderRouter({ _layout: () => <Stack />, index: BandMap, other: () => null });
     await settle();
 };
 
@@ -96,4 +96,19 @@ test("going offline brings the outline back", async () => {
     await act(() => store.dispatch(syncFeed("kpMinute")));
     await settle();
     expectOutlineOnly();
+});
+
+test("a new drawing gets a new Google map, and a hidden screen has none", async () => {
+    const mounted = () =>
+        screen.queryByTestId("google-map", { includeHiddenElements: true });
+    await showMap();
+    const first = mounted();
+    act(() => redraw({ ...ACROSS_180 }));
+    expect(mounted()).not.toBeNull();
+    expect(mounted() === first).toBe(false);
+
+    act(() => router.push("/other"));
+    expect(mounted()).toBeNull();
+    act(() => router.back());
+    expect(mounted()).not.toBeNull();
 });
