@@ -1,6 +1,6 @@
 import { DAY, MINUTE } from "@aurora/core";
 import { File } from "expo-file-system";
-import { screen, within } from "expo-router/testing-library";
+import { fireEvent, screen, within } from "expo-router/testing-library";
 import { Image } from "react-native";
 
 import {
@@ -92,6 +92,12 @@ test("the Solar tab shows the storm, and a CME opens in a page that can go nowhe
         mayLoad({ url: "about:blank" }),
         mayLoad({ url: "https://a.invalid" })
     ]).toEqual([true, false]);
+
+    for (const ending of ["contentProcessDidTerminate", "renderProcessGone"]) {
+        const page = screen.getByTestId("page-view");
+        fireEvent(page, ending);
+        expect(screen.getByTestId("page-view") === page).toBe(false);
+    }
 });
 
 test("a link to a CME that has left the list says so", async () => {
