@@ -4,6 +4,7 @@ import { use, useState } from "react";
 import {
     FlatList,
     KeyboardAvoidingView,
+    Platform,
     RefreshControl,
     ScrollView,
     StyleSheet,
@@ -36,6 +37,8 @@ const Screen = ({ title, feeds, hero, list, children, testID }) => {
     const scrollProps = {
         testID,
         keyboardShouldPersistTaps: "handled",
+        // On iOS this makes room for the keyboard, and also scrolls the field into view
+        automaticallyAdjustKeyboardInsets: true,
         refreshControl: feeds && (
             <RefreshControl
                 refreshing={refreshing}
@@ -61,6 +64,7 @@ const Screen = ({ title, feeds, hero, list, children, testID }) => {
     return (
         <KeyboardAvoidingView
             style={styles.fill}
+            enabled={Platform.OS === "android"}
             behavior="padding"
             keyboardVerticalOffset={headerHeight}
         >

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { useSelector } from "react-redux";
 
 import ActionButton from "@/components/Common/ActionButton";
@@ -14,6 +15,9 @@ import CoordinateFields from "./CoordinateFields";
 import DeleteLocation from "./DeleteLocation";
 import DiscardGuard from "./DiscardGuard";
 import PlaceFinder from "./PlaceFinder";
+
+// iOS's number pads have no minus sign
+const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 /** Adds a location at /locations/new, or edits the one named by the route. */
 const EditLocationScreen = () => {
@@ -61,7 +65,7 @@ const EditLocationScreen = () => {
                 control={control}
                 name="elevationM"
                 label="Elevation in metres (optional)"
-                keyboardType="numeric"
+                keyboardType={SIGNED_KEYBOARD}
             />
             <ActionButton disabled={formState.isSubmitting || finished} onPress={submit}>
                 Save location

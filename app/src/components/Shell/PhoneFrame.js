@@ -12,9 +12,9 @@ const PhoneFrame = ({ children }) => (
         <View style={styles.phone} role={Platform.OS === "web" ? "main" : undefined}>
             {env.FEEDS_URL ? (
                 <>
-                    <DemoStrip />
-                    {/* Measured afresh, so that headers do not allow for the status bar again */}
+                    {/* Measured afresh, so that screens do not allow for the home bar again */}
                     <SafeAreaProvider>{children}</SafeAreaProvider>
+                    <DemoStrip />
                 </>
             ) : (
                 children
