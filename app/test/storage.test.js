@@ -58,7 +58,9 @@ test("deleting or moving a location removes its cloud cache", async () => {
     await store.dispatch(addLocation(KIRUNA));
     const [tromso, kiruna] = store.getState().locations;
     await Promise.all(
-        [tromso, kiruna].map((place) => store.dispatch(syncFeed("clouds", place)))
+        [tromso, kiruna].flatMap((place) =>
+            ["clouds", "cloudGrid"].map((key) => store.dispatch(syncFeed(key, place)))
+        )
     );
     expect(await feedStore.bytes()).toBeGreaterThan(0);
 

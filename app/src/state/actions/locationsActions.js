@@ -1,6 +1,7 @@
 import { MAX_LOCATIONS, feedId, formatCoordinates } from "@aurora/core";
 import { createAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
+import difference from "lodash/difference";
 
 import { loadGazetteer } from "@/utils/gazetteer";
 import {
@@ -16,16 +17,16 @@ import { dropFeed } from "./feedsActions";
 
 export const locationsChanged = createAction("locations/changed");
 
+const cloudFeedIds = (places) =>
+    places.flatMap((place) => [feedId("clouds", place), feedId("cloudGrid", place)]);
+
 /** Shows the stored list, and drops the cloud cache of any spot that is no longer in it. */
 const reload = () => async (dispatch, getState) => {
     const before = getState().locations;
     const after = await readLocations();
     dispatch(locationsChanged(after));
 
-    const kept = new Set(after.map((place) => feedId("clouds", place)));
-    const left = before
-        .map((place) => feedId("clouds", place))
-        .filter((id) => !kept.has(id));
+    const left = difference(cloudFeedIds(before), cloudFeedIds(after));
     await Promise.all(left.map((id) => dispatch(dropFeed(id))));
 };
 
