@@ -26,10 +26,14 @@ export const updateDocument = (key, change) =>
     withDatabase(async (db) => {
         const row = await db.getFirstAsync("SELECT * FROM documents WHERE key = ?", key);
         const value = change(row ? parse(row) : undefined);
-        await db.runAsync(
-            "INSERT OR REPLACE INTO documents VALUES (?, ?)",
-            key,
-            JSON.stringify(value)
-        );
+        const json = JSON.stringify(value);
+        // Most alert checks change nothing, and must get through on a full disk
+        if (json !== row?.json) {
+            await db.runAsync(
+                "INSERT OR REPLACE INTO documents VALUES (?, ?)",
+                key,
+                json
+            );
+        }
         return value;
     });
