@@ -69,12 +69,26 @@ const ROUTINE = [
     ["K04W", "WARK04", "WARNING: Geomagnetic K-index of 4 expected"],
     ["EF3A", "ALTEF3", "ALERT: Electron 2MeV Integral Flux exceeded 1000pfu"],
     ["TIIA", "ALTTP2", "ALERT: Type II Radio Emission"],
-    ["K04A", "ALTK04", "ALERT: Geomagnetic K-index of 4"],
-    ["XM5A", "ALTXMF", "ALERT: X-Ray Flux exceeded M5"],
-    ["XM5S", "SUMXM5", "SUMMARY: X-ray Event exceeded M5"],
     ["P11W", "WARPX1", "WARNING: Proton 10MeV Integral Flux above 10pfu expected"]
 ];
+// The last week's Kp and flares are on screen too, and would contradict these
+const OLDER = [
+    ...ROUTINE,
+    ["K04A", "ALTK04", "ALERT: Geomagnetic K-index of 4"],
+    ["XM5A", "ALTXMF", "ALERT: X-Ray Flux exceeded M5"],
+    ["XM5S", "SUMXM5", "SUMMARY: X-ray Event exceeded M5"]
+];
 const ROUTINE_GAP_MS = 7 * HOUR;
+
+const routineRow = (time, now) => {
+    const kinds = now - time > 8 * DAY ? OLDER : ROUTINE;
+    return bulletinRow(
+        time + 17 * MINUTE,
+        ...kinds[(time / ROUTINE_GAP_MS) % kinds.length],
+        `Begin Time: ${textTime(time)}`,
+        "Comment: This is a made-up bulletin."
+    );
+};
 
 const stormRows = ({ now, scenario }) => {
     const level = stormLevel(scenario.kp);
@@ -97,12 +111,7 @@ const stormRows = ({ now, scenario }) => {
 const bulletins = (context) =>
     [
         ...ticks(context.now - 30 * DAY, context.now - HOUR, ROUTINE_GAP_MS).map((time) =>
-            bulletinRow(
-                time + 17 * MINUTE,
-                ...ROUTINE[(time / ROUTINE_GAP_MS) % ROUTINE.length],
-                `Begin Time: ${textTime(time)}`,
-                "Comment: This is a made-up bulletin."
-            )
+            routineRow(time, context.now)
         ),
         ...stormRows(context)
     ].sort((a, b) => b.issue_datetime.localeCompare(a.issue_datetime));
