@@ -12,4 +12,3 @@ export * from "./sky/satellites/index.js";
 export * from "./solar/index.js";
 export * from "./tonight/index.js";
 export * from "./units.js";
-export * from "./tonight/photo.js";

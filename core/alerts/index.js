@@ -17,7 +17,7 @@ export {
     liveKinds,
     registrationFields
 } from "./registration.js";
-export { MAX_REMINDERS, planReminders } from "./reminders.js";
+export { planReminders } from "./reminders.js";
 export {
     DEFAULT_RULES,
     KP_RANGE,
@@ -27,4 +27,4 @@ export {
     parseSeparation,
     rulesFrom
 } from "./rules.js";
-export { REMINDER_DAYS, findSkyNotices } from "./skyNotices.js";
+export { findSkyNotices } from "./skyNotices.js";

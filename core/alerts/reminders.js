@@ -2,7 +2,7 @@ import { DAY, HOUR } from "../units.js";
 import { isQuiet, outsideQuiet } from "./quietHours.js";
 
 /** iOS keeps only the 64 soonest of an app's scheduled notifications. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 const NOTICE_MS = HOUR;
 

@@ -2,7 +2,7 @@ import { parseTypedNumber } from "../places/typedNumber.js";
 import { flareFlux, parseFlareClass } from "../solar/flareClass.js";
 
 export const KP_RANGE = { min: 1, max: 9 };
-export const SEPARATION_RANGE = { min: 0.1, max: 10 };
+const SEPARATION_RANGE = { min: 0.1, max: 10 };
 export const PARADE_RANGE = { min: 3, max: 6 };
 
 // An eclipse rule has no threshold of its own: the eclipse must be visible from the place

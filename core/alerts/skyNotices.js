@@ -17,7 +17,7 @@ import { DAY } from "../units.js";
 // a chance to see it, best first.
 
 /** How far ahead conjunctions and parades are looked for. Eclipses are cheap, so go further. */
-export const REMINDER_DAYS = 60;
+const REMINDER_DAYS = 60;
 const ECLIPSE_DAYS = 730;
 
 const sentences = (...parts) => `${parts.filter(Boolean).join(". ")}.`;

@@ -4,7 +4,7 @@ import axios from "axios";
 
 import { SECOND } from "../units.js";
 
-export const FEED_TIMEOUT_MS = 10 * SECOND;
+const FEED_TIMEOUT_MS = 10 * SECOND;
 export const MAX_BODY_BYTES = 20 * 1024 * 1024;
 
 const TOO_LARGE = "The reply is over 20 MB";

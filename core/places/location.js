@@ -1,7 +1,7 @@
 import { parseTypedNumber, tidyTyped } from "./typedNumber.js";
 
 export const MAX_LOCATIONS = 50;
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 const optional = (whenBlank, rules) => (text) =>
     tidyTyped(text) === "" ? whenBlank : parseTypedNumber(text, rules);

@@ -29,7 +29,7 @@ export const findCrossing = (f, level, from, to, precisionMs = PRECISION_MS) => 
  * The peak or trough of `f` near `middle`, a point that is higher or lower than its two
  * neighbours `stepMs` away. Each round fits a parabola and narrows the step fourfold.
  */
-export const findTurn = (f, before, middle, after, stepMs, rounds = 2) => {
+const findTurn = (f, before, middle, after, stepMs, rounds = 2) => {
     let [time, y0, y1, y2] = [middle.time, before.value, middle.value, after.value];
     for (let round = 1, step = stepMs; ; round++) {
         const bend = y0 - 2 * y1 + y2;

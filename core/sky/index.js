@@ -1,5 +1,4 @@
 export { aidNeeded } from "./bestView.js";
-export { nextDarkNight } from "./darkness.js";
 export {
     PLANETS,
     SUN_LEVELS,
@@ -9,5 +8,5 @@ export {
     nightStart,
     tonightAt
 } from "./night.js";
-export { overlapSpans, spanTotal } from "./spans.js";
+export { spanTotal } from "./spans.js";
 export { tonightSky } from "./tonightSky.js";

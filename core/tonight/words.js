@@ -55,7 +55,7 @@ export const headlineFor = (best, look) => {
 };
 
 /** Which way to look and how high, as a sentence. */
-export const lookWords = ({ direction, altDeg }, { beyond }) => {
+const lookWords = ({ direction, altDeg }, { beyond }) => {
     if (beyond) return `Look ${direction}: you are on the polar side of the oval.`;
     if (altDeg === null) return `Look ${direction} first, then overhead.`;
     return `Look ${direction}, from the horizon to about ${altDeg}° up.`;

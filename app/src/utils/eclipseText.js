@@ -23,5 +23,5 @@ export const formatSkyPosition = ({ altDeg, azDeg }) =>
     `${upperFirst(heightWords(Math.max(0, altDeg)))}, ${compassPoint(azDeg)}`;
 
 /** A magnitude to three places. A near miss never reads as 1.000. */
-export const formatMagnitude = (magnitude) =>
+export const formatEclipseMagnitude = (magnitude) =>
     (magnitude < 1 ? Math.min(magnitude, 0.999) : magnitude).toFixed(3);

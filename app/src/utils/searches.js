@@ -4,7 +4,7 @@ const SLICE_MS = 10;
 const PUBLISH_EVERY_MS = 300;
 const MAX_KEPT = 40;
 
-export const NOT_STARTED = Object.freeze({ result: null, done: false, failed: false });
+const NOT_STARTED = Object.freeze({ result: null, done: false, failed: false });
 
 const searches = new Map();
 let timer = null;

@@ -15,7 +15,7 @@ const crossZero = (f, start, end, precisionMs) =>
     );
 
 /** The time near `around` at which a distance, which falls and then grows, is least. */
-export const closestApproach = (distanceAt, around) =>
+export const closestTime = (distanceAt, around) =>
     crossZero(
         (time) =>
             distanceAt(time + SLOPE_STEP_MS) ** 2 - distanceAt(time - SLOPE_STEP_MS) ** 2,

@@ -1,7 +1,7 @@
 // Where the Moon's shadow meets the ground. Points are [xi, eta, zeta] in Earth radii: east
 // and north in the plane that faces the Sun, and towards the Sun.
 import { RAD, SECOND, wrap180 } from "../../units.js";
-import { closestApproach, phaseAround } from "./contacts.js";
+import { closestTime, phaseAround } from "./contacts.js";
 import { POLAR_SQUARED, hourAngle, hoursFromGreatest, valueAt } from "./elements.js";
 
 const RATE_STEP_HOURS = 0.01;
@@ -93,7 +93,7 @@ export const groundPassage = (eclipse, side) => {
         const frame = shadowFrame(eclipse, time);
         return frame.distanceOf(frame.level(side));
     };
-    const closest = closestApproach(distanceAt, eclipse.greatestAt);
+    const closest = closestTime(distanceAt, eclipse.greatestAt);
     return {
         miss: distanceAt(closest) - 1,
         span: () =>

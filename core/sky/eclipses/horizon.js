@@ -16,7 +16,7 @@ const parallaxDeg = ({ kind, besselian }) =>
     kind === "lunar" ? besselian.moon[0] / MOON_IN_EARTH_RADII : 0;
 
 /** The sine of the body's geocentric altitude when its upper limb is on the horizon. */
-export const risingSine = (eclipse) =>
+const risingSine = (eclipse) =>
     Math.sin(
         RAD *
             (eclipse.kind === "solar"

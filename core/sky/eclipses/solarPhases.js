@@ -1,5 +1,5 @@
 import { RAD } from "../../units.js";
-import { closestApproach, coverOf, phaseAround } from "./contacts.js";
+import { closestTime, coverOf, phaseAround } from "./contacts.js";
 import { hourAngle, hoursFromGreatest, siteOf, valueAt } from "./elements.js";
 
 /**
@@ -33,7 +33,7 @@ const shadowOver = (eclipse, place) => {
  */
 export const solarPhases = (eclipse, place) => {
     const shadowAt = shadowOver(eclipse, place);
-    const max = closestApproach((time) => shadowAt(time).apart, eclipse.greatestAt);
+    const max = closestTime((time) => shadowAt(time).apart, eclipse.greatestAt);
 
     const phase = (subtype, radius) => {
         const span = phaseAround((time) => {

@@ -17,7 +17,7 @@ import { timesAcross } from "./pieces.js";
 import { findRuns } from "./runs.js";
 import { magnitudeOf, needsTelescope, seeingOver } from "./seeing.js";
 
-export const CONJUNCTION_MIN_ALT_DEG = 5;
+const CONJUNCTION_MIN_ALT_DEG = 5;
 
 // The most that a pair can close in between midnight and noon, with the Moon's parallax
 const MOON_REACH_DEG = 10;

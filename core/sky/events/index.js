@@ -1,6 +1,6 @@
 export { closestApproach, findConjunctions } from "./conjunctions.js";
 export { findShowers, showerOutlook } from "./meteorRates.js";
-export { findParades, paradePlanets, paradeTitle } from "./parades.js";
+export { findParades, paradeTitle } from "./parades.js";
 export { viewToCome } from "./runs.js";
 export { needsTelescope } from "./seeing.js";
 export { showerById } from "./showers.js";

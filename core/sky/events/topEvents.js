@@ -8,7 +8,6 @@ import { stretchAround } from "./pieces.js";
 const COUNT = 3;
 // Below this under a clear sky, a thing is not worth naming even on an empty night
 const LEAST_MERIT = 10;
-// As in the verdict, an hour with no forecast counts as half covered
 // What is left under full cloud, so that a clouded-out night still has an order
 const OVERCAST_SHARE = 0.1;
 

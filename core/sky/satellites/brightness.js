@@ -2,6 +2,7 @@ import { RAD } from "../../units.js";
 import { isLowStarlink } from "./names.js";
 
 // Standard magnitudes: at 1,000 km and half lit. The first match counts.
+// The two stations' are Heavens-Above's.
 const STANDARD = [
     [/^ISS \(/, -1.8],
     [/^CSS \(/, 0],

@@ -12,7 +12,7 @@ import Section from "@/components/Common/Section";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import {
     formatEclipseLength,
-    formatMagnitude,
+    formatEclipseMagnitude,
     formatSkyPosition
 } from "@/utils/eclipseText";
 
@@ -49,7 +49,7 @@ const EclipseHere = ({ eclipse, place, seen }) => {
                         <FactRow
                             label="Magnitude"
                             term="eclipse-magnitude"
-                            value={formatMagnitude(seen.magnitude)}
+                            value={formatEclipseMagnitude(seen.magnitude)}
                             detail={seen.subtype === "penumbral" && "In the outer shadow"}
                         />
                         <FactRow

@@ -4,7 +4,7 @@ import FactRow from "@/components/Common/FactRow";
 import Section from "@/components/Common/Section";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import useUnitFormat from "@/hooks/useUnitFormat";
-import { formatEclipseLength, formatMagnitude } from "@/utils/eclipseText";
+import { formatEclipseLength, formatEclipseMagnitude } from "@/utils/eclipseText";
 
 /** An eclipse at its greatest, wherever on Earth that is. */
 const EclipseWorldwide = ({ eclipse }) => {
@@ -18,7 +18,7 @@ const EclipseWorldwide = ({ eclipse }) => {
             <FactRow
                 label="Magnitude"
                 term="eclipse-magnitude"
-                value={formatMagnitude(magnitude)}
+                value={formatEclipseMagnitude(magnitude)}
             />
             {centralMs !== null && (
                 <FactRow
