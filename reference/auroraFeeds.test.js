@@ -12,7 +12,7 @@ import {
     recentStorms,
     watchedLevel
 } from "../core/index.js";
-import { resultOf } from "../core/test/support/resultOf.js";
+import { resultOf } from "../core/resultOf.js";
 import { inEachZone } from "../core/test/support/zones.js";
 import { sample } from "./shared.js";
 

@@ -11,17 +11,13 @@ import {
     solarEclipseAt,
     wrap180
 } from "../core/index.js";
+import { resultOf } from "../core/resultOf.js";
 import { valueAt } from "../core/sky/eclipses/elements.js";
 import { groundPassage } from "../core/sky/eclipses/ground.js";
 import { lunarCover, lunarPhases } from "../core/sky/eclipses/lunarPhases.js";
 import { findEclipsePath } from "../core/sky/eclipses/path.js";
 import { assertNear } from "../core/test/support/checks.js";
-import {
-    finish,
-    kmBetween,
-    kmFromLine,
-    withDeltaT
-} from "../core/test/support/eclipses.js";
+import { kmBetween, kmFromLine, withDeltaT } from "../core/test/support/eclipses.js";
 import { sharedJson } from "./shared.js";
 
 const read = (name) => sharedJson(`reference/${name}.json`);
@@ -134,7 +130,7 @@ measuring("paths are within 10 km of NASA's", (near) => {
             "same delta T": withDeltaT(stored, deltaT)
         };
         for (const [version, eclipse] of Object.entries(versions)) {
-            const { path, centralLine } = finish(findEclipsePath(eclipse));
+            const { path, centralLine } = resultOf(findEclipsePath(eclipse));
             const [edge] = path.coordinates;
             const lines = { north: edge, south: edge, central: centralLine.coordinates };
             for (const row of rows) {

@@ -11,6 +11,7 @@ import {
     searchPasses,
     wrap180
 } from "../core/index.js";
+import { resultOf } from "../core/resultOf.js";
 import { assertNear } from "../core/test/support/checks.js";
 import { inEachZone } from "../core/test/support/zones.js";
 import { sample, sharedJson, sharedText } from "./shared.js";
@@ -119,13 +120,12 @@ test("a station is listed once, without its modules and docked craft", () => {
 test("the real Starlink fleet comes down to a short list with trains from new launches", () => {
     const { data } = read(sample("celestrak/starlink.2026-07-13.csv"));
     const now = Date.parse("2026-07-13T12:00Z");
-    const search = searchPasses(data, "starlink", MINNEAPOLIS, now, now + 2 * DAY);
-    let step;
-    do step = search.next();
-    while (!step.done);
+    const passes = resultOf(
+        searchPasses(data, "starlink", MINNEAPOLIS, now, now + 2 * DAY)
+    );
 
-    assert.ok(step.value.length < 100);
-    const launches = step.value
+    assert.ok(passes.length < 100);
+    const launches = passes
         .filter((pass) => pass.train)
         .map((pass) => data.find(({ noradId }) => noradId === pass.noradId).launch);
     assert.ok(launches.length > 0);

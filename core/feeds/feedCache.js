@@ -1,4 +1,4 @@
-import { FEEDS, feedId } from "./catalogue/index.js";
+import { FEEDS, feedId, readInSlices } from "./catalogue/index.js";
 import { isDue, nextFailure } from "./freshness.js";
 import { PROVIDERS } from "./providers.js";
 
@@ -20,8 +20,9 @@ export const EMPTY_ENTRY = Object.freeze({
  * @param clock Returns the time in milliseconds.
  * @param log Takes one line about dropped rows or a storage fault.
  * @param origin Replaces every provider's origin, to point the feeds at a stand-in.
+ * @param pause Is awaited between the slices of a long reply, to let the screen draw.
  */
-export const createFeedCache = ({ client, store, clock, log, origin }) => {
+export const createFeedCache = ({ client, store, clock, log, origin, pause }) => {
     const entries = new Map();
     const inFlight = new Map();
     const queues = new Map();
@@ -48,6 +49,13 @@ export const createFeedCache = ({ client, store, clock, log, origin }) => {
         return turn;
     };
 
+    const readBody = async (feed, text) => {
+        const slices = readInSlices(feed, text);
+        let slice;
+        while (!(slice = slices.next()).done) await pause?.();
+        return slice.value;
+    };
+
     const download = async (feed, id, params, entry) => {
         const url =
             (origin || PROVIDERS[feed.provider].origin) +
@@ -64,10 +72,11 @@ export const createFeedCache = ({ client, store, clock, log, origin }) => {
         const fetchedAt = clock();
         if (reply.text === null) return { ...entry, fetchedAt, failure: null };
 
-        const { data: read, dropped } = feed.read(reply.text);
+        const { data: read, dropped } = await readBody(feed, reply.text);
         if (dropped) log(`${id}: dropped ${dropped} invalid rows`);
-        const data =
+        const merged =
             feed.merge && entry.data ? feed.merge(entry.data, read, fetchedAt) : read;
+        const data = feed.trim?.(merged, fetchedAt) ?? merged;
         const dataTime = feed.dataTime?.(data) ?? null;
         return { data, fetchedAt, dataTime, url, etag: reply.etag, failure: null };
     };

@@ -1,5 +1,8 @@
 import * as v from "valibot";
 
+/** How many rows a `sliced` reader takes between pauses: about 5 ms without a JIT. */
+export const ROWS_PER_SLICE = 1000;
+
 // A JSON string, or a bare token that JSON does not allow
 const STRING_OR_BARE = /"(?:[^"\\]|\\.)*"|[-+]?(?:nan|infinity)/gi;
 

@@ -14,8 +14,8 @@ import {
     readFeed
 } from "../index.js";
 import { cloudGridPoints } from "../maps/cloudGrid.js";
+import { resultOf } from "../resultOf.js";
 import { anyPlace, assertProperty } from "./support/checks.js";
-import { resultOf } from "./support/resultOf.js";
 
 const NOW = Date.UTC(2027, 0, 6, 17);
 

@@ -12,16 +12,17 @@ import {
     nightStart,
     viewToCome
 } from "../index.js";
+import { resultOf } from "../resultOf.js";
 import { createEphemeris, degreesOfGap, gapBetween } from "../sky/events/ephemeris.js";
 import { anyPlace, anyTime, assertNear, assertProperty } from "./support/checks.js";
-import { finish, scanTimes, separation, sighting } from "./support/skyScan.js";
+import { scanTimes, separation, sighting } from "./support/skyScan.js";
 
 const BODIES = ["Moon", ...PLANETS];
 const HOBART = { lat: -42.88, lon: 147.33 };
 const SLACK_DEG = 0.01;
 
 const search = (place, time, rules) =>
-    finish(findConjunctions(place, Date.parse(time), rules));
+    resultOf(findConjunctions(place, Date.parse(time), rules));
 
 /** The pairs that meet the rule at an instant, with a little to spare. */
 const pairsAt = (place, time, separationDeg) => {
@@ -77,7 +78,7 @@ for (const [name, place, from, separationDeg] of [
 ]) {
     test(`a plain scan finds the same conjunctions: ${name}`, () => {
         const start = nightStart(place, Date.parse(from));
-        const events = finish(
+        const events = resultOf(
             findConjunctions(place, start, { separationDeg, days: 45 })
         );
         const nights = new Set();
@@ -106,7 +107,7 @@ test("whatever is reported anywhere meets the rule", () => {
     assertProperty(
         fc.property(anyPlace, anyTime, anySeparation, (place, now, separationDeg) => {
             const rules = { separationDeg, days: 20 };
-            for (const event of finish(findConjunctions(place, now, rules))) {
+            for (const event of resultOf(findConjunctions(place, now, rules))) {
                 assertMeetsRule(
                     place,
                     event.bodies,

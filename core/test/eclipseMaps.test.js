@@ -9,13 +9,14 @@ import {
     eclipsesBetween,
     findEclipseMap
 } from "../index.js";
+import { resultOf } from "../resultOf.js";
 import { circumstances } from "../sky/eclipses/local.js";
 import { RAD } from "../units.js";
-import { finish, kmBetween, kmFromLine } from "./support/eclipses.js";
+import { kmBetween, kmFromLine } from "./support/eclipses.js";
 
 const MAPS = eclipsesBetween(-Infinity, Infinity).map((eclipse) => ({
     eclipse,
-    ...finish(findEclipseMap(eclipse))
+    ...resultOf(findEclipseMap(eclipse))
 }));
 const PATHS = MAPS.filter(({ path }) => path);
 

@@ -20,9 +20,9 @@ import {
     surveyEclipses,
     wrap180
 } from "../index.js";
+import { resultOf } from "../resultOf.js";
 import { circumstances } from "../sky/eclipses/local.js";
 import { anyPlace, assertNear, assertProperty } from "./support/checks.js";
-import { finish } from "./support/eclipses.js";
 
 const ALL = eclipsesBetween(-Infinity, Infinity);
 const anyEclipse = fc
@@ -219,11 +219,11 @@ test("an obscuration is never rounded to all or nothing", () => {
 });
 
 test("the list keeps an eclipse that is under way, and can leave out the unseen", () => {
-    const rows = finish(surveyEclipses(LUXOR));
+    const rows = resultOf(surveyEclipses(LUXOR));
     const first = (time, options) =>
         eclipsesFrom(rows, Date.parse(time), options)[0].eclipse.id;
     assert.equal(first("2027-08-02T11:00Z"), "solar-2027-08-02");
     assert.equal(first("2027-08-02T11:30Z"), "lunar-2027-08-17");
     assert.equal(first("2027-03-01T00:00Z", { visibleOnly: true }), "solar-2027-08-02");
-    assert.ok(finish(surveyEclipses(null)).every(({ seen }) => seen === null));
+    assert.ok(resultOf(surveyEclipses(null)).every(({ seen }) => seen === null));
 });

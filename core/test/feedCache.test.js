@@ -147,3 +147,33 @@ test("bare NaN becomes null outside strings only", () => {
     ]);
     assert.throws(() => parseJson("[1][2"), /not complete JSON/);
 });
+
+test("a long reply is read with pauses, to the same records, and a short one with none", async () => {
+    const windText = (count) =>
+        JSON.stringify([
+            ["time_tag", "speed", "density", "bz"],
+            ...Array.from({ length: count }, (_, i) => [
+                new Date(START - (count - i) * MINUTE).toISOString(),
+                400,
+                5,
+                -2
+            ])
+        ]);
+    const fetchWind = async (count) => {
+        let pauses = 0;
+        const { data } = await createFeedCache({
+            client: { get: async () => ({ text: windText(count), etag: null }) },
+            clock: () => START,
+            log: assert.fail,
+            pause: async () => pauses++
+        }).refresh("wind");
+        return { pauses, data };
+    };
+
+    assert.equal((await fetchWind(60)).pauses, 0);
+    assert.deepEqual(await fetchWind(5500), {
+        pauses: 5,
+        data: readFeed("wind", windText(5500)).data
+    });
+    assert.equal((await fetchWind(20000)).data.length, 7 * 24 * 60 + 1);
+});

@@ -12,8 +12,9 @@ import {
     showerById,
     showerOutlook
 } from "../index.js";
+import { resultOf } from "../resultOf.js";
 import { anyPlace, anyTime, assertNear, assertProperty } from "./support/checks.js";
-import { finish, sighting } from "./support/skyScan.js";
+import { sighting } from "./support/skyScan.js";
 
 const EDINBURGH = { lat: 55.95, lon: -3.19, zone: "Europe/London", bortle: 3 };
 const SIDEREAL_YEAR = 365.25636 * DAY;
@@ -94,7 +95,7 @@ test("a shower that cannot be seen says why", () => {
 test("twelve months hold each shower at most once, in order", () => {
     assertProperty(
         fc.property(anyTime, (now) => {
-            const showers = finish(findShowers(EDINBURGH, now));
+            const showers = resultOf(findShowers(EDINBURGH, now));
             assert.equal(new Set(showers.map(({ code }) => code)).size, showers.length);
             // A year is six hours over 365 days, and two showers share a peak
             assert.ok(showers.length >= METEOR_SHOWERS.length - 2);

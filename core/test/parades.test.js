@@ -3,8 +3,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { DAY, HOUR, MINUTE, PLANETS, findParades, nightStart } from "../index.js";
+import { resultOf } from "../resultOf.js";
 import { anyPlace, anyTime, assertNear, assertProperty } from "./support/checks.js";
-import { finish, scanTimes, sighting } from "./support/skyScan.js";
+import { scanTimes, sighting } from "./support/skyScan.js";
 
 const EDINBURGH = { lat: 55.95, lon: -3.19 };
 const HORIZON_DEG = -34 / 60;
@@ -12,7 +13,7 @@ const HORIZON_DEG = -34 / 60;
 const SLACK_DEG = 0.3;
 
 const search = (place, time, rules) =>
-    finish(findParades(place, Date.parse(time), rules));
+    resultOf(findParades(place, Date.parse(time), rules));
 
 /** Each planet's highest altitude in a night's two slots, by looking every minute or five. */
 const scanNight = (place, start) => {
@@ -45,7 +46,7 @@ for (const [name, place, from, size] of [
 ]) {
     test(`a plain scan finds the same parades: ${name}`, () => {
         const first = nightStart(place, Date.parse(from));
-        const views = finish(findParades(place, first, { size, days: 40 })).flatMap(
+        const views = resultOf(findParades(place, first, { size, days: 40 })).flatMap(
             (event) => event.views
         );
         let matched = 0;
@@ -86,7 +87,9 @@ test("each planet of a parade stands where it is said to, within the slot", () =
             anyTime,
             fc.integer({ min: 3, max: 6 }),
             (place, now, size) => {
-                for (const event of finish(findParades(place, now, { size, days: 10 }))) {
+                for (const event of resultOf(
+                    findParades(place, now, { size, days: 10 })
+                )) {
                     const view = event.views.find(({ time }) => time === event.time);
                     assert.ok(view.end - view.start <= HOUR);
                     assert.ok(event.bodies.length >= size && event.end > now);

@@ -12,8 +12,9 @@ import {
     topEvents,
     whereWords
 } from "../index.js";
+import { resultOf } from "../resultOf.js";
 import { anyPlace, anyTime, assertProperty } from "./support/checks.js";
-import { finish, scanTimes } from "./support/skyScan.js";
+import { scanTimes } from "./support/skyScan.js";
 
 const EDINBURGH = { lat: 55.95, lon: -3.19, bortle: 3 };
 const WINTER = "2027-01-06T17:00Z";
@@ -28,7 +29,7 @@ const top = (place, time, { kp = 0, cloudAt = () => 0, ...feeds } = {}) => {
         kp: series(3 * HOUR).map((at) => ({ time: at, kp, observed: false }))
     });
     const clouds = series(HOUR).map((at) => ({ time: at, totalPct: cloudAt(at) }));
-    const sky = finish(surveyNight(place, night.start));
+    const sky = resultOf(surveyNight(place, night.start));
     return topEvents({ place, now, sky, hours, clouds, ...feeds });
 };
 const titles = (...inputs) => top(...inputs).map(({ title }) => title);

@@ -12,5 +12,6 @@ export const feedCache = createFeedCache({
     store: feedStore,
     clock: () => Date.now(),
     log: logProblem,
-    origin: env.FEEDS_URL
+    origin: env.FEEDS_URL,
+    pause: () => new Promise((resolve) => setTimeout(resolve))
 });

@@ -1,3 +1,4 @@
+import { resultOf } from "../../resultOf.js";
 import auroraFeeds from "./auroraFeeds.js";
 import cometFeeds from "./cometFeeds.js";
 import satelliteFeeds from "./satelliteFeeds.js";
@@ -10,8 +11,10 @@ import verdictFeeds from "./verdictFeeds.js";
  * - `title`, `provider` (a key of PROVIDERS) and `refreshMs`, its cadence.
  * - `path(params, { now, cached, fetchedAt })`: its address, without the origin.
  * - `read(text)`: its reader, giving `{ data, dropped }` or throwing.
+ * - `sliced`, if `read` is a generator that pauses on its way through a long body.
  * - `variant(params)`, if it is cached once per place or group.
  * - `merge(cached, data, now)`, if a reply tops up the cached data.
+ * - `trim(data, now)`, if only a part of the data is worth keeping.
  * - `dataTime(data)` and `frozenMs`: it is stale once its own times are that old.
  * - `retryGapMs` and `failedGapMs`, if it must wait longer than its provider asks after a
  *   success or a failure.
@@ -25,10 +28,15 @@ export const FEEDS = {
     ...cometFeeds
 };
 
+/** A feed's reader at work on a body, as a generator that yields where it may be paused. */
+export function* readInSlices(feed, text) {
+    return feed.sliced ? yield* feed.read(text) : feed.read(text);
+}
+
 /** Reads a feed's body into `{ data, dropped }`. Throws when the body is unusable. */
 export const readFeed = (key, text) => {
     if (!Object.hasOwn(FEEDS, key)) throw new Error(`There is no feed called "${key}"`);
-    return FEEDS[key].read(text);
+    return resultOf(readInSlices(FEEDS[key], text));
 };
 
 /** The key under which a feed is cached, such as "kpMinute" or "clouds:64.8,-147.7". */

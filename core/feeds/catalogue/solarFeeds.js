@@ -29,16 +29,17 @@ const TOP_UP_REACH_MS = 50 * MINUTE;
 
 const newest = (rows) => rows.at(-1).time;
 
-/** A `merge` that lays a reply over the cached rows, and keeps the last `spanMs` of them. */
-const topUp = (spanMs) => (cached, rows, now) => {
-    const merged = [
-        ...pointsBetween(cached, -Infinity, rows[0].time - 1),
-        ...rows,
-        // A cached row from the future was a bad one, and must not outlive its reply
-        ...pointsBetween(cached, newest(rows) + 1, now)
-    ];
-    return pointsBetween(merged, Math.min(newest(merged), now) - spanMs, Infinity);
-};
+/** A `merge` that lays a reply over the cached rows. */
+const topUp = (cached, rows, now) => [
+    ...pointsBetween(cached, -Infinity, rows[0].time - 1),
+    ...rows,
+    // A cached row from the future was a bad one, and must not outlive its reply
+    ...pointsBetween(cached, newest(rows) + 1, now)
+];
+
+/** A `trim` that keeps the last `spanMs` of the rows. */
+const lastRows = (spanMs) => (rows, now) =>
+    pointsBetween(rows, Math.min(newest(rows), now) - spanMs, Infinity);
 
 const swpc = (path, entry) => ({ provider: "swpc", path: () => path, ...entry });
 
@@ -55,6 +56,7 @@ const donki = (type, days, entry) => ({
 const wind = {
     title: "Solar wind",
     read: readWind,
+    sliced: true,
     refreshMs: 5 * MINUTE,
     dataTime: newest,
     frozenMs: 30 * MINUTE
@@ -77,7 +79,8 @@ export default {
         provider: "swpc",
         path: (_, { now, cached, fetchedAt }) =>
             cached && Math.abs(now - fetchedAt) < TOP_UP_REACH_MS ? WIND_HOUR : WIND_WEEK,
-        merge: topUp(7 * DAY)
+        merge: topUp,
+        trim: lastRows(7 * DAY)
     },
     windHour: swpc(WIND_HOUR, wind),
     xray: swpc("/json/goes/primary/xrays-6-hour.json", {
@@ -120,7 +123,8 @@ export default {
         title: "Sunspot number",
         read: readSunspots,
         // A text file that was cut short still reads, but lacks its newest days
-        merge: topUp(30 * DAY),
+        merge: topUp,
+        trim: lastRows(30 * DAY),
         refreshMs: 3 * HOUR,
         dataTime: newest,
         frozenMs: 4 * DAY

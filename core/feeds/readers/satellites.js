@@ -1,6 +1,6 @@
 import { csvParseRows } from "d3-dsv";
 
-import { parseUtc } from "../wire.js";
+import { ROWS_PER_SLICE, parseUtc } from "../wire.js";
 
 const COLUMNS = [
     "OBJECT_NAME",
@@ -47,7 +47,7 @@ export const byEpoch = (a, b) => a.epoch - b.epoch;
  * CelesTrak's CSV, as the mean elements that SGP4 needs, oldest first. `meanMotion` is in
  * revolutions a day, and `launch` is like "2026-162".
  */
-export const readSatellites = (text) => {
+export function* readSatellites(text) {
     const lines = text.trim().split("\n");
     const header = lines.find((line) => line.includes("NORAD_CAT_ID")) ?? "";
     const names = cellsOf(header.trim());
@@ -77,7 +77,8 @@ export const readSatellites = (text) => {
         };
         if (satellite && isOrbit(satellite)) data.push(satellite);
         else dropped++;
+        if ((data.length + dropped) % ROWS_PER_SLICE === 0) yield;
     }
     if (data.length === 0) throw new Error("The reply has no usable rows");
     return { data: data.sort(byEpoch), dropped };
-};
+}

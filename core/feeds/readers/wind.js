@@ -1,4 +1,4 @@
-import { parseJson, parseUtc } from "../wire.js";
+import { ROWS_PER_SLICE, parseJson, parseUtc } from "../wire.js";
 
 const COLUMNS = ["time_tag", "speed", "density", "bz"];
 
@@ -12,7 +12,7 @@ const within = (cell, min, max) => {
  * SWPC's solar wind table as WindPoints, timed at the spacecraft. A value that an instrument
  * missed is null. Rows are checked without a schema, since a week has 10,000 of them.
  */
-export const readWind = (text) => {
+export function* readWind(text) {
     const rows = parseJson(text);
     const header = Array.isArray(rows) && rows.find((row) => row?.includes?.("time_tag"));
     if (!Array.isArray(header) || !COLUMNS.every((name) => header.includes(name))) {
@@ -25,6 +25,7 @@ export const readWind = (text) => {
     const data = [];
     let inOrder = true;
     for (let i = 0; i < rows.length; i++) {
+        if (i > 0 && i % ROWS_PER_SLICE === 0) yield;
         const row = rows[i];
         if (typeof row?.[timeAt] !== "string") continue;
         const time = parseUtc(row[timeAt]);
@@ -38,4 +39,4 @@ export const readWind = (text) => {
     if (data.length === 0) throw new Error("The reply has no usable rows");
     if (!inOrder) data.sort((a, b) => a.time - b.time);
     return { data, dropped: rows.length - 1 - data.length };
-};
+}

@@ -3,14 +3,6 @@ import { geoDistance, geoInterpolate } from "d3-geo";
 import { EARTH_RADIUS_KM } from "../../sky/eclipses/elements.js";
 import { SECOND } from "../../units.js";
 
-/** What a search returns when it is run to its end. */
-export const finish = (search) => {
-    for (;;) {
-        const { done, value } = search.next();
-        if (done) return value;
-    }
-};
-
 /** The same eclipse, under another forecast of the Earth's spin. */
 export const withDeltaT = (eclipse, deltaT) => ({
     ...eclipse,

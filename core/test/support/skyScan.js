@@ -1,14 +1,6 @@
 // A slow, plain scan with astronomy-engine alone, for the event searches to be checked against
 import { AngleBetween, Equator, Horizon, Observer } from "astronomy-engine";
 
-/** Runs a search to its end, and gives its result. */
-export const finish = (search) => {
-    for (;;) {
-        const { done, value } = search.next();
-        if (done) return value;
-    }
-};
-
 /** A body's geometric `{ altDeg, azDeg }` from a place, with its topocentric `vector`. */
 export const sighting = (body, place, time) => {
     const [date, observer] = [new Date(time), new Observer(place.lat, place.lon, 0)];
