@@ -19,7 +19,11 @@ const GlossaryScreen = () => {
     const [query, setQuery] = useState("");
     const entries = searchGlossary(query);
     return (
-        <Screen title="Glossary" list={{ data: entries, renderItem: renderEntry }}>
+        <Screen
+            title="Glossary"
+            testID="glossary"
+            list={{ data: entries, renderItem: renderEntry }}
+        >
             <TextField
                 label="Search the glossary"
                 value={query}
