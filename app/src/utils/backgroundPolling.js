@@ -8,7 +8,8 @@ const TASK = "poll-alert-feeds";
 const MINIMUM_INTERVAL_SECONDS = 15 * 60;
 
 /** Names what the system runs. Call it as the bundle loads: a background start has no screen. */
-export const defineBackgroundPoll = (poll) =>
+export const defineBackgroundPoll = (poll) => {
+    if (isRunningInExpoGo()) return;
     TaskManager.defineTask(TASK, async () => {
         try {
             await poll();
@@ -19,6 +20,7 @@ export const defineBackgroundPoll = (poll) =>
             return BackgroundFetch.BackgroundFetchResult.Failed;
         }
     });
+};
 
 /**
  * Turns polling on or off. Resolves to "on", "off", "blocked" by the system's settings, or
