@@ -1,3 +1,3 @@
 export { formatCoordinates, parseCoordinates, parseLatLon } from "./coordinates.js";
 export { LOCATION_FIELDS, MAX_LOCATIONS, bortleOf, bortleWords } from "./location.js";
-export { zoneOffset } from "./zones.js";
+export { tz, zoneOffset } from "./zones.js";

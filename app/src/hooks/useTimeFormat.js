@@ -1,12 +1,8 @@
-import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
-import { createTimeFormat } from "@/utils/time";
+import { selectTimeFormat } from "@/state/selectors/formatSelectors";
 
 /** The time formatter for the user's choice of local time or UTC. */
-const useTimeFormat = () => {
-    const timeMode = useSelector((state) => state.settings.timeMode);
-    return useMemo(() => createTimeFormat(timeMode), [timeMode]);
-};
+const useTimeFormat = () => useSelector(selectTimeFormat);
 
 export default useTimeFormat;

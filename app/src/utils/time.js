@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, zoneOffset } from "@aurora/core";
 import moment from "moment";
 
-import { phoneOffset } from "./phoneClock";
+import { onPhoneClock, phoneOffset } from "./phoneClock";
 
 /** Whether the phone's clock shows this time twice, on the night that it is put back. */
 const isRepeated = (time) => {
@@ -11,7 +11,7 @@ const isRepeated = (time) => {
 };
 
 const offsetName = (time) =>
-    `GMT${moment(time).format("Z")}`
+    `GMT${onPhoneClock(time).format("Z")}`
         .replace(/([+-])0/, "$1")
         .replace(":00", "")
         .replace(/\+0$/, "");
@@ -31,7 +31,7 @@ export const formatDuration = (ms) => {
  */
 export const createTimeFormat = (timeMode) => {
     const isUtc = timeMode === "utc";
-    const at = (time) => (isUtc ? moment.utc(time) : moment(time));
+    const at = (time) => (isUtc ? moment.utc(time) : onPhoneClock(time));
     const suffix = (time, always) => {
         if (isUtc) return " UTC";
         return always || isRepeated(time) ? ` ${offsetName(time)}` : "";
@@ -41,7 +41,8 @@ export const createTimeFormat = (timeMode) => {
     const dateTime = (value) => time(value, "ddd D MMM, HH:mm");
 
     return {
-        isUtc,
+        /** The milliseconds by which the clock on screen is ahead of UTC at a time. */
+        offsetMs: (value) => at(value).utcOffset() * MINUTE,
         /** "21:40", or another moment pattern that ends in a time of day. */
         time,
         /** "Wed 6 Jan, 21:40" */

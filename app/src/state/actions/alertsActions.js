@@ -15,11 +15,12 @@ import { alertsOnShow, openAlertChannel, presentAlert } from "@/utils/notificati
 import { phoneOffset } from "@/utils/phoneClock";
 import { pushGateway } from "@/utils/push/gateway";
 import { syncRegistration } from "@/utils/push/registration";
-import { createTimeFormat } from "@/utils/time";
 import { showToast } from "@/utils/toast";
 import { takingTurns } from "@/utils/turns";
 
+import { selectTimeFormat } from "../selectors/formatSelectors";
 import { alertStatusChanged, readAccess } from "./alertStatusActions";
+import { checkPhoneZone } from "./clockActions";
 import { mergeIntoLedger, recordAlerts } from "./ledgerActions";
 import { loadSavedState } from "./startupActions";
 
@@ -63,7 +64,7 @@ const pollAndPresent = () => async (dispatch, getState) => {
     const due = dueEvents(events, wishes, ledger, now, phoneOffset);
     if (places.length === 0 || due.length === 0) return null;
 
-    const formatTime = createTimeFormat(settings.timeMode).time;
+    const formatTime = selectTimeFormat(getState()).time;
     for (const event of due) {
         const demo = Boolean(env.FEEDS_URL);
         const alert = liveAlert(event, { places, now, formatTime, demo });
@@ -80,6 +81,8 @@ const pollAndPresent = () => async (dispatch, getState) => {
  */
 export const checkAlerts = () => (dispatch, getState) =>
     inTurn(async () => {
+        // This runs on every return to the app, so the screens learn of a journey here too
+        dispatch(checkPhoneZone());
         const allowed = (await dispatch(readAccess())) === "granted";
         const { alerts, locations: places, settings } = getState();
         const fields = allowed

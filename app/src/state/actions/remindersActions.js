@@ -5,10 +5,10 @@ import { CAN_SCHEDULE, scheduleReminders } from "@/utils/notifications";
 import { phoneOffset } from "@/utils/phoneClock";
 import { runSearch } from "@/utils/searches";
 import { readDocuments, updateDocument } from "@/utils/storage/documents";
-import { createTimeFormat } from "@/utils/time";
 import { takingTurns } from "@/utils/turns";
 
 import { selectAlertChoices } from "../selectors/alertSelectors";
+import { selectTimeFormat } from "../selectors/formatSelectors";
 import { noteFirings } from "./rulesActions";
 
 const inTurn = takingTurns();
@@ -50,7 +50,7 @@ export const updateReminders = () => (dispatch, getState) =>
             hours: state.settings,
             now: Date.now(),
             offsetAt: phoneOffset,
-            formatTime: createTimeFormat(state.settings.timeMode).when
+            formatTime: selectTimeFormat(state).when
         });
         await scheduleReminders(planned, sent);
         await updateDocument("reminders", () => ({ basis, plan: [...sent, ...planned] }));

@@ -2,8 +2,9 @@ import { combineReducers } from "@reduxjs/toolkit";
 
 import alerts from "./alertsReducer";
 import bulletins from "./bulletinsReducer";
+import clock from "./clockReducer";
 import feeds from "./feedsReducer";
 import locations from "./locationsReducer";
 import settings from "./settingsReducer";
 
-export default combineReducers({ alerts, bulletins, feeds, locations, settings });
+export default combineReducers({ alerts, bulletins, clock, feeds, locations, settings });

@@ -8,14 +8,15 @@ export const selectRule = (state, kind) => state.alerts.rules[kind];
 export const selectLastPlaceIsNeeded = ({ alerts, locations }) =>
     locations.length === 1 && alertsAreOn(alerts.rules, locations);
 
-/** A text that changes whenever the user changes anything that alerts depend on. */
+/** A text that changes whenever the phone's zone, or a choice that alerts depend on, does. */
 export const selectAlertChoices = createSelector(
     [
         (state) => state.alerts.rules,
         (state) => state.locations,
-        (state) => state.settings
+        (state) => state.settings,
+        (state) => state.clock.movedTo
     ],
-    (rules, places, { quietStart, quietEnd, timeMode }) =>
+    (rules, places, { quietStart, quietEnd, timeMode }, zone) =>
         JSON.stringify([
             Object.values(rules).map((rule) => rule.enabled && rule.threshold),
             places
@@ -29,6 +30,7 @@ export const selectAlertChoices = createSelector(
                 ]),
             quietStart,
             quietEnd,
-            timeMode
+            timeMode,
+            zone
         ])
 );

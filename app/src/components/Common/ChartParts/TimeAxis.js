@@ -1,5 +1,5 @@
-import { HOUR } from "@aurora/core";
-import { scaleTime, scaleUtc } from "d3-scale";
+import { DAY, HOUR } from "@aurora/core";
+import range from "lodash/range";
 import { G, Line } from "react-native-svg";
 
 import useTimeFormat from "@/hooks/useTimeFormat";
@@ -7,41 +7,38 @@ import { colors } from "@/theme";
 
 import ChartLabel from "./ChartLabel";
 
-// The steps that d3 has ticks for
 const STEP_HOURS = [1, 3, 6, 12];
 const LABEL_ROOM = 42;
 const HALF_LABEL = 10;
 
 /** Round hours on the user's clock, as close as their labels allow, and at least each midnight. */
-const hourTicks = (x, isUtc) => {
+const hourTicks = (x, offsetMs) => {
     const [from, to] = x.domain();
     const hourWidth = x(from + HOUR) - x(from);
     const step = STEP_HOURS.find((hours) => hours * hourWidth >= LABEL_ROOM) ?? 24;
-    return (isUtc ? scaleUtc : scaleTime)()
-        .domain([from, to])
-        .ticks((to - from) / HOUR / step)
-        .map((date) => ({
-            time: date.getTime(),
-            hour: isUtc ? date.getUTCHours() : date.getHours()
-        }))
-        .filter(({ hour }) => hour % step === 0);
+    const stepMs = step * HOUR;
+    const first = Math.ceil((from + offsetMs(from)) / stepMs) * stepMs;
+    return range(first, to + offsetMs(to) + 1, stepMs).map((onClock) => ({
+        time: onClock - offsetMs(onClock - offsetMs(onClock)),
+        isMidnight: onClock % DAY === 0
+    }));
 };
 
 const TimeAxis = ({ x, y }) => {
     const format = useTimeFormat();
     const [bottom, top] = y.range();
-    return hourTicks(x, format.isUtc).map(({ time, hour }) => (
-        <G key={time}>
+    return hourTicks(x, format.offsetMs).map(({ time, isMidnight }, i) => (
+        <G key={i}>
             <Line
                 x1={x(time)}
                 x2={x(time)}
-                y1={hour === 0 ? top : bottom}
+                y1={isMidnight ? top : bottom}
                 y2={bottom + 4}
                 stroke={colors.line}
             />
             {x(time) + HALF_LABEL <= x.range()[1] && (
                 <ChartLabel x={x(time)} y={bottom + 17} testID="time-tick">
-                    {format.date(time, hour === 0 ? "ddd" : "HH:mm")}
+                    {format.date(time, isMidnight ? "ddd" : "HH:mm")}
                 </ChartLabel>
             )}
         </G>

@@ -1,0 +1,10 @@
+import { createAction } from "@reduxjs/toolkit";
+
+import { followPhoneZone, phoneZone } from "@/utils/phoneClock";
+
+/** Carries the IANA zone that the phone has moved to. */
+export const zoneChanged = createAction("clock/zoneChanged");
+
+export const checkPhoneZone = () => (dispatch) => {
+    if (followPhoneZone()) dispatch(zoneChanged(phoneZone()));
+};
