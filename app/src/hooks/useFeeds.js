@@ -1,8 +1,8 @@
 import { EMPTY_ENTRY, FEEDS, MINUTE, feedId, freshness } from "@aurora/core";
-import { useCallback, useMemo } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 
-import { retryFeeds, syncFeed } from "@/state/actions/feedsActions";
+import { retryFeeds, showCachedFeeds, syncFeed } from "@/state/actions/feedsActions";
 import { startTicker } from "@/utils/ticker";
 import { showToast } from "@/utils/toast";
 
@@ -32,6 +32,8 @@ const useFeeds = (wanted) => {
         shallowEqual
     );
 
+    // A screen that is not yet in view shows the cache, and fetches nothing
+    useEffect(() => void dispatch(showCachedFeeds(requests)), [dispatch, requests]);
     useWhileFocused(
         useCallback(
             () =>

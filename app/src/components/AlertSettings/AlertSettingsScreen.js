@@ -1,18 +1,24 @@
 import Screen from "@/components/Common/Screen";
+import Staged from "@/components/Common/Staged";
 
 import AccessNotice from "./AccessNotice";
 import AlertPlaces from "./AlertPlaces";
 import Delivery from "./Delivery";
 import QuietHours from "./QuietHours";
-import Rules from "./Rules";
+import RuleSection from "./RuleSection";
+import { RULES } from "./ruleCards";
 
 const AlertSettingsScreen = () => (
     <Screen title="Alert settings" testID="alert-settings">
         <AccessNotice />
-        <Rules />
-        <QuietHours />
-        <AlertPlaces />
-        <Delivery />
+        <Staged>
+            {RULES.map((rule) => (
+                <RuleSection key={rule.kind} {...rule} />
+            ))}
+            <QuietHours />
+            <AlertPlaces />
+            <Delivery />
+        </Staged>
     </Screen>
 );
 

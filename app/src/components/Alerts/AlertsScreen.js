@@ -14,7 +14,7 @@ import { markReadUntil } from "@/state/actions/bulletinsActions";
 import BulletinRow from "./BulletinRow";
 import TypeFilter from "./TypeFilter";
 
-const renderItem = ({ item }) => <BulletinRow bulletin={item} />;
+const renderItem = ({ item }) => <BulletinRow {...item} />;
 
 const AlertsScreen = () => {
     const { bulletins, unread, feeds } = useBulletins();

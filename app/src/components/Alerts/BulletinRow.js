@@ -1,11 +1,12 @@
 import { router } from "expo-router";
+import { memo } from "react";
 
 import ListRow from "@/components/Common/ListRow";
 import useTimeFormat from "@/hooks/useTimeFormat";
 
 import { BULLETIN_TYPES } from "./bulletinTypes";
 
-const BulletinRow = ({ bulletin: { id, type, title, issuedAt, read } }) => {
+const BulletinRow = ({ id, type, title, issuedAt, read }) => {
     const format = useTimeFormat();
     const { label, icon } = BULLETIN_TYPES[type];
     return (
@@ -20,4 +21,4 @@ const BulletinRow = ({ bulletin: { id, type, title, issuedAt, read } }) => {
     );
 };
 
-export default BulletinRow;
+export default memo(BulletinRow);

@@ -18,7 +18,7 @@ const AuroraScreen = () => {
 
     return (
         <Screen feeds={feeds} testID="aurora">
-            <Staged first={0}>
+            <Staged>
                 <KpCard feeds={feeds} readings={readings} now={now} />
                 <OvalCard feeds={feeds} now={now} />
                 <StormList feeds={feeds} readings={readings} now={now} />

@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { memo } from "react";
 
 import { colors } from "@/theme";
 
@@ -7,4 +8,4 @@ const AppIcon = ({ name, size = 20, color = colors.muted }) => (
     <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />
 );
 
-export default AppIcon;
+export default memo(AppIcon);

@@ -16,6 +16,8 @@ import { colors, space } from "@/theme";
 
 import FeedBanner from "./FeedBanner";
 
+const NOT_CAPTURED = { html2canvasIgnore: true };
+
 /**
  * A scrolling screen that stays clear of the keyboard and the home bar.
  *
@@ -64,6 +66,8 @@ const Screen = ({ title, feeds, hero, list, children, testID }) => {
     return (
         <KeyboardAvoidingView
             style={styles.fill}
+            // The web's share card would otherwise take a copy of every screen
+            dataSet={NOT_CAPTURED}
             enabled={Platform.OS === "android"}
             behavior="padding"
             keyboardVerticalOffset={headerHeight}
@@ -74,6 +78,9 @@ const Screen = ({ title, feeds, hero, list, children, testID }) => {
                     {...scrollProps}
                     contentContainerStyle={[styles.stack, padding]}
                     ListHeaderComponent={content}
+                    initialNumToRender={5}
+                    windowSize={5}
+                    maxToRenderPerBatch={5}
                     {...list}
                 />
             ) : (

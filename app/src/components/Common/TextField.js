@@ -1,42 +1,70 @@
-import { StyleSheet, View } from "react-native";
-import { TextInput } from "react-native-paper";
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
 
-import { space } from "@/theme";
+import { RADIUS, TOUCH_SIZE, colors, fonts, space } from "@/theme";
 
 import AppText from "./AppText";
 import InfoButton from "./InfoButton";
 
-/** A labelled input, with its `error` or else its `hint` below it. */
-const TextField = ({ label, hint, error, term, ...inputProps }) => (
-    <View style={styles.field}>
-        <View style={styles.row}>
-            <TextInput
-                label={label}
-                aria-label={label}
-                error={Boolean(error)}
-                autoCorrect={false}
-                keyboardAppearance="dark"
-                style={styles.input}
-                {...inputProps}
-            />
-            {term && <InfoButton term={term} />}
-        </View>
-        {Boolean(error || hint) && (
-            <AppText
-                variant="bodySmall"
-                tone={error ? "danger" : "muted"}
-                aria-live="polite"
-            >
-                {error || hint}
+/** An input with its `label` above it, and its `error` or else its `hint` below. */
+const TextField = ({ label, hint, error, term, onBlur, ...inputProps }) => {
+    const [focused, setFocused] = useState(false);
+    return (
+        <View style={styles.field}>
+            <AppText variant="labelLarge" tone="muted" aria-hidden>
+                {label}
             </AppText>
-        )}
-    </View>
-);
+            <View style={styles.row}>
+                <TextInput
+                    aria-label={label}
+                    autoCorrect={false}
+                    keyboardAppearance="dark"
+                    selectionColor={colors.accent}
+                    style={[
+                        styles.input,
+                        focused && styles.focused,
+                        Boolean(error) && styles.refused
+                    ]}
+                    onFocus={() => setFocused(true)}
+                    onBlur={(event) => {
+                        setFocused(false);
+                        onBlur?.(event);
+                    }}
+                    {...inputProps}
+                />
+                {term && <InfoButton term={term} />}
+            </View>
+            {Boolean(error || hint) && (
+                <AppText
+                    variant="bodySmall"
+                    tone={error ? "danger" : "muted"}
+                    aria-live="polite"
+                >
+                    {error || hint}
+                </AppText>
+            )}
+        </View>
+    );
+};
 
 const styles = StyleSheet.create({
     field: { gap: space.xs },
     row: { flexDirection: "row", alignItems: "center" },
-    input: { flex: 1 }
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: TOUCH_SIZE + space.xs,
+        paddingHorizontal: space.md,
+        borderWidth: 1,
+        borderRadius: RADIUS - space.xs,
+        borderColor: colors.outline,
+        backgroundColor: colors.raised,
+        color: colors.text,
+        fontFamily: fonts.regular,
+        fontSize: 16
+    },
+    focused: { borderColor: colors.accent },
+    refused: { borderColor: colors.danger }
 });
 
 export default TextField;

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from "expo-router";
 import Notice from "@/components/Common/Notice";
 import PlacePrompt from "@/components/Common/PlacePrompt";
 import Screen from "@/components/Common/Screen";
+import Staged from "@/components/Common/Staged";
 import Term from "@/components/Common/Term";
 import NotFoundScreen from "@/components/Shell/NotFoundScreen";
 import useActivePlace from "@/hooks/useActivePlace";
@@ -50,8 +51,10 @@ const EclipseScreen = () => {
             ) : (
                 <PlacePrompt detail="An eclipse's times and depth depend on where you are." />
             )}
-            <EclipseMap eclipse={eclipse} place={place} />
-            <EclipseWorldwide eclipse={eclipse} />
+            <Staged first={0}>
+                <EclipseMap eclipse={eclipse} place={place} />
+                <EclipseWorldwide eclipse={eclipse} />
+            </Staged>
         </Screen>
     );
 };

@@ -4,7 +4,6 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Choices from "@/components/Common/Choices";
 import Screen from "@/components/Common/Screen";
-import Staged from "@/components/Common/Staged";
 import ZoneNote from "@/components/Common/ZoneNote";
 import EclipseList from "@/components/Eclipses/EclipseList";
 import useActivePlace from "@/hooks/useActivePlace";
@@ -48,9 +47,8 @@ const EventsScreen = () => {
                 />
             </View>
             {place && <ZoneNote place={place} />}
-            <Staged first={0}>
-                <List place={place} />
-            </Staged>
+
+            <List place={place} />
         </Screen>
     );
 };

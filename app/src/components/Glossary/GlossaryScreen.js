@@ -1,19 +1,13 @@
 import { searchGlossary } from "@aurora/core";
-import { router } from "expo-router";
 import { useState } from "react";
 
-import ListRow from "@/components/Common/ListRow";
 import Placeholder from "@/components/Common/Placeholder";
 import Screen from "@/components/Common/Screen";
 import TextField from "@/components/Common/TextField";
 
-const renderEntry = ({ item }) => (
-    <ListRow
-        title={item.title}
-        lines={[item.body.split(/\.\s/)[0].replace(/\.?$/, ".")]}
-        onPress={() => router.push(`/glossary/${item.key}`)}
-    />
-);
+import GlossaryRow from "./GlossaryRow";
+
+const renderEntry = ({ item }) => <GlossaryRow entry={item} />;
 
 const GlossaryScreen = () => {
     const [query, setQuery] = useState("");

@@ -24,8 +24,9 @@ const LocationsScreen = () => {
             list={{
                 data: places,
                 renderItem: renderPlace,
-                initialNumToRender: 6,
-                maxToRenderPerBatch: 3,
+                // Each card works out a verdict
+                initialNumToRender: 2,
+                maxToRenderPerBatch: 2,
                 ListFooterComponent: places.length > 0 && <CloudCredit />
             }}
         >

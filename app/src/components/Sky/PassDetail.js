@@ -4,6 +4,7 @@ import { View } from "react-native";
 import AppText from "@/components/Common/AppText";
 import FactRow from "@/components/Common/FactRow";
 import Section from "@/components/Common/Section";
+import Staged from "@/components/Common/Staged";
 import Term from "@/components/Common/Term";
 import ZoneNote from "@/components/Common/ZoneNote";
 import useNow from "@/hooks/useNow";
@@ -47,36 +48,38 @@ const PassDetail = ({ pass, place, trainSize }) => {
                     </Term>
                 )}
             </View>
-            <Section>
-                <SkyTrack pass={pass} />
-                <AppText variant="bodySmall" tone="muted">
-                    The sky as you look up, with the horizon at the rim. It is visible
-                    along the solid line, from the dot to the arrow.
-                </AppText>
-            </Section>
-            <Section>
-                {moment("Appears", start, "satellite-pass")}
-                {moment("Highest", max, "altitude")}
-                {moment(
-                    end.elDeg > MIN_PASS_DEG + 1 ? "Fades out" : "Sinks from view",
-                    end
-                )}
-                <FactRow
-                    label="Magnitude"
-                    term="magnitude"
-                    value={`${formatMagnitude(magnitude)} (estimate)`}
-                    detail={aidText(magnitude)}
-                />
-                <FactRow
-                    label="Distance at highest"
-                    value={units.distance(max.rangeKm)}
-                />
-                <FactRow
-                    label="Orbit data from"
-                    term="orbit-data"
-                    value={format.dateTime(pass.epoch)}
-                />
-            </Section>
+            <Staged first={0}>
+                <Section>
+                    <SkyTrack pass={pass} />
+                    <AppText variant="bodySmall" tone="muted">
+                        The sky as you look up, with the horizon at the rim. It is visible
+                        along the solid line, from the dot to the arrow.
+                    </AppText>
+                </Section>
+                <Section>
+                    {moment("Appears", start, "satellite-pass")}
+                    {moment("Highest", max, "altitude")}
+                    {moment(
+                        end.elDeg > MIN_PASS_DEG + 1 ? "Fades out" : "Sinks from view",
+                        end
+                    )}
+                    <FactRow
+                        label="Magnitude"
+                        term="magnitude"
+                        value={`${formatMagnitude(magnitude)} (estimate)`}
+                        detail={aidText(magnitude)}
+                    />
+                    <FactRow
+                        label="Distance at highest"
+                        value={units.distance(max.rangeKm)}
+                    />
+                    <FactRow
+                        label="Orbit data from"
+                        term="orbit-data"
+                        value={format.dateTime(pass.epoch)}
+                    />
+                </Section>
+            </Staged>
         </>
     );
 };

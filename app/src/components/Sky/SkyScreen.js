@@ -3,7 +3,6 @@ import { memo, useState } from "react";
 
 import PlacePrompt from "@/components/Common/PlacePrompt";
 import Screen from "@/components/Common/Screen";
-import Staged from "@/components/Common/Staged";
 import useActivePlace from "@/hooks/useActivePlace";
 import useFeeds from "@/hooks/useFeeds";
 
@@ -19,9 +18,7 @@ const SkyScreen = () => {
     return (
         <Screen feeds={feeds} testID="sky">
             {place ? (
-                <Staged first={0}>
-                    <SkySections place={place} group={group} onGroupChange={setGroup} />
-                </Staged>
+                <SkySections place={place} group={group} onGroupChange={setGroup} />
             ) : (
                 <PlacePrompt detail="The Moon, planets and satellites rise at different times in each place." />
             )}

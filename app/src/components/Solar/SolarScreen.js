@@ -38,7 +38,7 @@ const SolarScreen = () => {
     const feeds = useFeeds(CARDS.flatMap((card) => card.keys));
     return (
         <Screen testID="solar" feeds={feeds}>
-            <Staged first={0}>
+            <Staged>
                 {CARDS.map((card) => (
                     <FeedCard key={card.keys[0]} {...card} feeds={feeds} />
                 ))}

@@ -1,8 +1,9 @@
 import { DAY, HOUR } from "@aurora/core";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import Choices from "@/components/Common/Choices";
 import FeedSection from "@/components/Common/FeedSection";
+import Staged from "@/components/Common/Staged";
 import useNow from "@/hooks/useNow";
 import useUnitFormat from "@/hooks/useUnitFormat";
 import { colors } from "@/theme";
@@ -46,7 +47,8 @@ const measures = (units) => [
 
 const SolarWind = ({ feeds, keys }) => {
     const [range, setRange] = useState("12 h");
-    const now = useNow();
+    // A new minute redraws three charts, which must not hold up a tap
+    const now = useDeferredValue(useNow());
     const units = useUnitFormat();
     const charts = useMemo(() => measures(units), [units]);
 
@@ -55,15 +57,17 @@ const SolarWind = ({ feeds, keys }) => {
             {() => (
                 <>
                     <Choices options={RANGE_NAMES} value={range} onChange={setRange} />
-                    {charts.map((measure) => (
-                        <WindChart
-                            key={measure.field}
-                            measure={measure}
-                            wind={feeds.data.wind}
-                            from={now - RANGES[range]}
-                            now={now}
-                        />
-                    ))}
+                    <Staged>
+                        {charts.map((measure) => (
+                            <WindChart
+                                key={measure.field}
+                                measure={measure}
+                                wind={feeds.data.wind}
+                                from={now - RANGES[range]}
+                                now={now}
+                            />
+                        ))}
+                    </Staged>
                 </>
             )}
         </FeedSection>

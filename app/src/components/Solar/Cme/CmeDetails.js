@@ -4,6 +4,7 @@ import { View } from "react-native";
 import AppText from "@/components/Common/AppText";
 import FactRow from "@/components/Common/FactRow";
 import Section from "@/components/Common/Section";
+import Staged from "@/components/Common/Staged";
 import Term from "@/components/Common/Term";
 import useNow from "@/hooks/useNow";
 import useTimeFormat from "@/hooks/useTimeFormat";
@@ -31,36 +32,42 @@ const CmeDetails = ({ cme }) => {
                 )}
                 <AppText tone="muted">{cmeExplanation(cme)}</AppText>
             </View>
-            <Orrery cme={cme} />
-            <Section>
-                <FactRow label="Left the Sun" value={format.dateTime(cme.startTime)} />
-                <FactRow
-                    label="Speed at launch"
-                    value={orDash(cme.speedKms, units.speed)}
-                />
-                <FactRow
-                    label="Direction"
-                    term="half-angle"
-                    value={orDash(
-                        angleFromEarth(cme),
-                        (deg) => `${Math.round(deg)}° from Earth`
-                    )}
-                    detail={
-                        cme.halfAngleDeg && `${Math.round(2 * cme.halfAngleDeg)}° wide`
-                    }
-                />
-                {cme.kpRange && (
+            <Staged first={0}>
+                <Orrery cme={cme} />
+                <Section>
                     <FactRow
-                        label="Predicted Kp"
-                        term="kp"
-                        value={[...new Set(cme.kpRange)].join(" to ")}
+                        label="Left the Sun"
+                        value={format.dateTime(cme.startTime)}
                     />
-                )}
-                <Footnote>
-                    Research estimates from NASA CCMC (DONKI). The official forecast is
-                    from NOAA.
-                </Footnote>
-            </Section>
+                    <FactRow
+                        label="Speed at launch"
+                        value={orDash(cme.speedKms, units.speed)}
+                    />
+                    <FactRow
+                        label="Direction"
+                        term="half-angle"
+                        value={orDash(
+                            angleFromEarth(cme),
+                            (deg) => `${Math.round(deg)}° from Earth`
+                        )}
+                        detail={
+                            cme.halfAngleDeg &&
+                            `${Math.round(2 * cme.halfAngleDeg)}° wide`
+                        }
+                    />
+                    {cme.kpRange && (
+                        <FactRow
+                            label="Predicted Kp"
+                            term="kp"
+                            value={[...new Set(cme.kpRange)].join(" to ")}
+                        />
+                    )}
+                    <Footnote>
+                        Research estimates from NASA CCMC (DONKI). The official forecast
+                        is from NOAA.
+                    </Footnote>
+                </Section>
+            </Staged>
         </>
     );
 };

@@ -7,7 +7,6 @@ import {
 
 import SavedField from "@/components/Common/SavedField";
 
-import RuleSection from "./RuleSection";
 import Stepper from "./Stepper";
 
 const stepper = (name, range, describe) =>
@@ -28,7 +27,8 @@ const field = (props) =>
         return <SavedField saved={saved} toAction={toAction} {...props} />;
     };
 
-const RULES = [
+/** The props of each rule's RuleSection. */
+export const RULES = [
     {
         kind: "kp",
         label: "Aurora storms",
@@ -75,7 +75,3 @@ const RULES = [
         note: "Of the Sun or the Moon, from any location that has alerts on."
     }
 ];
-
-const Rules = () => RULES.map((rule) => <RuleSection key={rule.kind} {...rule} />);
-
-export default Rules;
