@@ -1,7 +1,10 @@
 import * as v from "valibot";
 
+import { resultOf } from "../resultOf.js";
+
 /** How many rows a `sliced` reader takes between pauses: about 5 ms without a JIT. */
 export const ROWS_PER_SLICE = 1000;
+const SCHEMA_ROWS_PER_SLICE = ROWS_PER_SLICE / 4;
 
 // A JSON string, or a bare token that JSON does not allow
 const STRING_OR_BARE = /"(?:[^"\\]|\\.)*"|[-+]?(?:nan|infinity)/gi;
@@ -70,15 +73,16 @@ export const numberIn = (min, max) =>
  * Keeps the rows that pass `schema`, as `toRecord` shapes them, oldest first by `timeOf`.
  * A list with no good row is a failure, unless it is empty and `mayBeEmpty`.
  */
-export const keepValid = (
+export function* keepValidInSlices(
     rows,
     schema,
     toRecord,
     { timeOf = (record) => record.time, mayBeEmpty = false } = {}
-) => {
+) {
     const data = [];
-    for (const row of rows) {
-        const result = v.safeParse(schema, row);
+    for (let i = 0; i < rows.length; i++) {
+        if (i > 0 && i % SCHEMA_ROWS_PER_SLICE === 0) yield;
+        const result = v.safeParse(schema, rows[i]);
         if (result.success) data.push(toRecord(result.output));
     }
     if (data.length === 0 && !(mayBeEmpty && rows.length === 0)) {
@@ -86,4 +90,7 @@ export const keepValid = (
     }
     if (timeOf) data.sort((a, b) => timeOf(a) - timeOf(b));
     return { data, dropped: rows.length - data.length };
-};
+}
+
+/** The same in one go, for a list that is always short. */
+export const keepValid = (...list) => resultOf(keepValidInSlices(...list));

@@ -11,7 +11,7 @@ import verdictFeeds from "./verdictFeeds.js";
  * - `title`, `provider` (a key of PROVIDERS) and `refreshMs`, its cadence.
  * - `path(params, { now, cached, fetchedAt })`: its address, without the origin.
  * - `read(text)`: its reader, giving `{ data, dropped }` or throwing.
- * - `sliced`, if `read` is a generator that pauses on its way through a long body.
+ * - `sliced`, if `read` gives a generator that pauses on its way through a long body.
  * - `variant(params)`, if it is cached once per place or group.
  * - `merge(cached, data, now)`, if a reply tops up the cached data.
  * - `trim(data, now)`, if only a part of the data is worth keeping.

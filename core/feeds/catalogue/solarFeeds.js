@@ -86,6 +86,7 @@ export default {
     xray: swpc("/json/goes/primary/xrays-6-hour.json", {
         title: "X-ray flux",
         read: readXray,
+        sliced: true,
         refreshMs: 5 * MINUTE,
         // The satellite spends up to 72 minutes a day in Earth's shadow near the equinoxes
         dataTime: newest,

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { DAY, SECOND } from "../../units.js";
-import { keepValid, numberIn } from "../wire.js";
+import { keepValidInSlices, numberIn } from "../wire.js";
 
 // Terrestrial Time, in which perihelia are given, runs this far ahead of UTC
 const TT_AHEAD_MS = 69.184 * SECOND;
@@ -43,7 +43,7 @@ export const readComets = (text) => {
     const lastLine = text.slice(text.lastIndexOf("\n") + 1);
     if (lastLine.trim() && lastLine.length < 103)
         throw new Error("The list was cut short");
-    return keepValid(
+    return keepValidInSlices(
         text.split("\n").filter(isListed).map(columnsOf),
         cometRow,
         ({ year, month, day, ...elements }) => ({

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { flareClassOf, flareFlux } from "../../solar/flareClass.js";
-import { keepValid, numberIn, parseTable, utcTime } from "../wire.js";
+import { keepValid, keepValidInSlices, numberIn, parseTable, utcTime } from "../wire.js";
 import { orNull } from "./cells.js";
 
 // Flux is exactly 0 during an outage
@@ -12,7 +12,7 @@ const xrayRow = v.object({ time_tag: utcTime, flux, energy: v.literal("0.1-0.8nm
 
 /** GOES X-ray flux in the long band, which is the one that flares are classed by. */
 export const readXray = (text) =>
-    keepValid(
+    keepValidInSlices(
         parseTable(text).filter((row) => row?.energy !== SHORT_BAND),
         xrayRow,
         (row) => ({ time: row.time_tag, fluxWm2: row.flux })

@@ -46,12 +46,13 @@ const EclipseScreen = () => {
                     }`}
                 />
             )}
-            {place ? (
-                <EclipseHere eclipse={eclipse} place={place} seen={seen} />
-            ) : (
-                <PlacePrompt detail="An eclipse's times and depth depend on where you are." />
-            )}
             <Staged first={0}>
+                {place ? (
+                    <EclipseHere eclipse={eclipse} place={place} seen={seen} />
+                ) : (
+                    <PlacePrompt detail="An eclipse's times and depth depend on where you are." />
+                )}
+
                 <EclipseMap eclipse={eclipse} place={place} />
                 <EclipseWorldwide eclipse={eclipse} />
             </Staged>
