@@ -86,6 +86,8 @@ export const createFeedCache = ({ client, store, clock, log, origin, pause }) =>
             ...entry,
             failure: nextFailure(feed, entry.failure, error, clock())
         }));
+        // The write may wait its turn, and must not swallow a request that is made meanwhile
+        inFlight.delete(id);
         // An entry that was forgotten meanwhile stays forgotten
         if (!entries.has(id)) return next;
         entries.set(id, Promise.resolve(next));
@@ -110,12 +112,7 @@ export const createFeedCache = ({ client, store, clock, log, origin, pause }) =>
             const entry = await load(id);
             if (!inFlight.has(id)) {
                 if (!isDue(FEEDS[key], entry, clock(), force)) return entry;
-                inFlight.set(
-                    id,
-                    update(FEEDS[key], id, params, entry).finally(() =>
-                        inFlight.delete(id)
-                    )
-                );
+                inFlight.set(id, update(FEEDS[key], id, params, entry));
             }
             return inFlight.get(id);
         },

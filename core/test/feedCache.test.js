@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 
 import { parseJson } from "../feeds/wire.js";
 import {
@@ -176,4 +177,18 @@ test("a long reply is read with pauses, to the same records, and a short one wit
         data: readFeed("wind", windText(5500)).data
     });
     assert.equal((await fetchWind(20000)).data.length, 7 * 24 * 60 + 1);
+});
+
+test("a slow write to the store does not hold up the next request", async () => {
+    let finishWrites;
+    const slow = new Promise((resolve) => (finishWrites = resolve));
+    const world = setUp({ get: async () => null, put: () => slow });
+    const first = world.after(0);
+    await setImmediate();
+    const second = world.after(5 * MINUTE);
+    await setImmediate();
+    assert.equal(world.calls.length, 2);
+
+    finishWrites();
+    assert.equal((await second).fetchedAt - (await first).fetchedAt, 5 * MINUTE);
 });
