@@ -88,7 +88,9 @@ test("all five pictures and the charts are still there after a restart offline",
             await app.expectText(`slide-${channel}`, /Wed 6 Jan, 17:\d\d/);
         }
     };
+    const windChart = app.byId("wind-speedKms").getByTestId("chart-line");
     await pictures();
+    await windChart.waitFor();
     await app.expectText("solar-cycle", "peaked at 161 in Oct 2024");
 
     app.goOffline();
@@ -96,5 +98,5 @@ test("all five pictures and the charts are still there after a restart offline",
     await app.open("/solar");
     await app.expectText("feed-banner", "Data from");
     await pictures();
-    await app.byId("wind-speedKms").getByTestId("chart-line").waitFor();
+    await windChart.waitFor();
 });

@@ -2,7 +2,6 @@ import { HOUR } from "@aurora/core";
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { RefreshControl } from "react-native";
 
 import store from "@/state";
 
@@ -57,7 +56,7 @@ test("pulling to refresh while offline keeps the verdict and says how old it is"
     await launch({ places: [TROMSO] });
     await settle(5000);
     fixtureClient.offline = true;
-    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await act(() => screen.getByTestId("tonight").props.refreshControl.props.onRefresh());
     await settle();
 
     expect(screen.getByText(/^Data from \d\d:\d\d$/)).toBeOnTheScreen();
