@@ -37,7 +37,7 @@ const KpBars = ({ readings, now }) => {
         "value"
     );
     const outlook = peak
-        ? `The forecast peaks at Kp ${formatKp(peak.value)}, from ${format.when(peak.start, now)}.`
+        ? `The forecast peaks at Kp ${formatKp(peak.value)}, ${peak.start > now ? `from ${format.when(peak.start, now)}` : "now"}.`
         : "There is no forecast for the hours ahead.";
     return (
         <>

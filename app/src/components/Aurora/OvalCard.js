@@ -67,7 +67,7 @@ const OvalCard = ({ feeds, now }) => {
                         layers={layers}
                         pin={place}
                         focus={focus}
-                        label={`Map of the chance of aurora overhead, around ${view === "near" ? place.name : `the ${view} pole`}`}
+                        label={`Map of the chance of aurora overhead, around ${view === "near" ? "your location" : `the ${view} pole`}`}
                     />
                     <MapLegend
                         items={

@@ -48,7 +48,7 @@ const TextField = ({ label, hint, error, term, onBlur, ...inputProps }) => {
 };
 
 const styles = StyleSheet.create({
-    field: { gap: space.xs },
+    field: { gap: space.xs, marginBottom: space.xs },
     row: { flexDirection: "row", alignItems: "center" },
     input: {
         flex: 1,

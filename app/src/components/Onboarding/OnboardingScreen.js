@@ -30,7 +30,7 @@ const OnboardingScreen = () => {
             </AppText>
             <AppText variant="bodyLarge" tone="muted">
                 {place
-                    ? `Get a notification when a storm could bring aurora to ${place.name}. You choose how strong it must be.`
+                    ? "Get a notification when a storm could bring aurora your way. You choose how strong it must be."
                     : "Say where you will be, and get one plain answer from the aurora, cloud and Moon. No account needed."}
             </AppText>
         </View>

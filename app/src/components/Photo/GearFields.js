@@ -28,7 +28,7 @@ const GearFields = ({ place }) => {
             />
             <SavedField
                 label="Drive time in minutes"
-                hint={`Kept for ${place.name}.`}
+                hint="Each location keeps its own."
                 keyboardType="number-pad"
                 saved={place.driveMinutes}
                 parse={LOCATION_FIELDS.driveMinutes}

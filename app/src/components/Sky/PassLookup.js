@@ -17,7 +17,7 @@ const PassLookup = ({ place }) => {
             return "There is no orbit data yet. Get a connection and try again.";
         return isStale
             ? "This satellite's orbit data is stale: too old to predict a pass from."
-            : `The latest orbit data gives no visible pass over ${place.name} at that time.`;
+            : "The latest orbit data gives no visible pass from this location at that time.";
     };
 
     return (

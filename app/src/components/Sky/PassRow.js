@@ -6,7 +6,7 @@ import { memo } from "react";
 import ListRow from "@/components/Common/ListRow";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import { passHref } from "@/utils/passLink";
-import { formatAltitude, formatMagnitude } from "@/utils/skyText";
+import { aidText, formatAltitude, formatMagnitude } from "@/utils/skyText";
 
 const PassRow = ({ pass }) => {
     const format = useTimeFormat();
@@ -20,7 +20,8 @@ const PassRow = ({ pass }) => {
             title={pass.train ? `${pass.name} of ${pass.train.count}` : pass.name}
             lines={[
                 `${format.date(start, "ddd")} ${format.range(start, end)} · Mag\u00a0${formatMagnitude(pass.magnitude)}`,
-                `${course}, up to ${formatAltitude(pass.max.elDeg)}`
+                `${course}, up to ${formatAltitude(pass.max.elDeg)}`,
+                aidText(pass.magnitude)
             ]}
             onPress={() => router.push(passHref(pass))}
         />
