@@ -1,30 +1,34 @@
 import { StyleSheet, View } from "react-native";
 
+import useLargeText from "@/hooks/useLargeText";
 import { TOUCH_SIZE, space } from "@/theme";
 
 import AppText from "./AppText";
 import Term from "./Term";
 
-/** A label on the left; its value, and perhaps a line of detail, on the right. */
-const FactRow = ({ label, term, value, detail, testID }) => (
-    <View style={styles.row} testID={testID}>
-        <Term term={term} tone="muted" style={styles.label}>
-            {label}
-        </Term>
-        <View style={styles.values}>
-            <AppText variant="titleSmall" style={styles.right}>
-                {value}
-            </AppText>
-            {Boolean(detail) && (
-                <AppText variant="bodySmall" tone="muted" style={styles.right}>
-                    {detail}
+/** A label, with its value and perhaps a line of detail opposite or, in large text, below. */
+const FactRow = ({ label, term, value, detail, testID }) => {
+    const styles = useLargeText() ? stacked : sideBySide;
+    return (
+        <View style={styles.row} testID={testID}>
+            <Term term={term} tone="muted" style={styles.label}>
+                {label}
+            </Term>
+            <View style={styles.values}>
+                <AppText variant="titleSmall" style={styles.text}>
+                    {value}
                 </AppText>
-            )}
+                {Boolean(detail) && (
+                    <AppText variant="bodySmall" tone="muted" style={styles.text}>
+                        {detail}
+                    </AppText>
+                )}
+            </View>
         </View>
-    </View>
-);
+    );
+};
 
-const styles = StyleSheet.create({
+const sideBySide = StyleSheet.create({
     row: {
         flexDirection: "row",
         alignItems: "center",
@@ -33,7 +37,9 @@ const styles = StyleSheet.create({
     },
     label: { maxWidth: "60%" },
     values: { flex: 1 },
-    right: { textAlign: "right" }
+    text: { textAlign: "right" }
 });
+
+const stacked = StyleSheet.create({ row: { paddingVertical: space.sm } });
 
 export default FactRow;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import useLargeText from "@/hooks/useLargeText";
 import { TOUCH_SIZE, space } from "@/theme";
 
 import AppIcon from "./AppIcon";
@@ -13,6 +14,12 @@ import Touchable from "./Touchable";
  */
 const ListRow = ({ icon, title, lines = [], value, term, onPress, testID }) => {
     const Body = onPress ? Touchable : View;
+    const large = useLargeText();
+    const figure = value !== undefined && (
+        <AppText variant="titleSmall" style={!large && styles.value}>
+            {value}
+        </AppText>
+    );
     return (
         <View style={styles.row}>
             <Body style={styles.body} testID={testID} {...(onPress && { onPress })}>
@@ -24,12 +31,9 @@ const ListRow = ({ icon, title, lines = [], value, term, onPress, testID }) => {
                             {line}
                         </AppText>
                     ))}
+                    {large && figure}
                 </View>
-                {value !== undefined && (
-                    <AppText variant="titleSmall" style={styles.value}>
-                        {value}
-                    </AppText>
-                )}
+                {!large && figure}
                 {onPress && <AppIcon name="chevron-right" />}
             </Body>
             {term && <InfoButton term={term} />}

@@ -43,6 +43,7 @@ const EventsScreen = () => {
                 <Choices
                     options={LABELS}
                     value={show}
+                    maxTextScale={narrow ? 1 : 1.1}
                     onChange={(value) => router.setParams({ show: value })}
                 />
             </View>

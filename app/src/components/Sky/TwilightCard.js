@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
 import Section from "@/components/Common/Section";
+import useLargeText from "@/hooks/useLargeText";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import { colors, space } from "@/theme";
 import { presenceText } from "@/utils/skyText";
@@ -42,6 +43,7 @@ const bandLines = (spans, sky, format) =>
 
 const TwilightCard = ({ sky }) => {
     const format = useTimeFormat();
+    const large = useLargeText();
     return (
         <Section title="Twilight" term="twilight" testID="twilight">
             <TwilightBar sky={sky} />
@@ -54,7 +56,7 @@ const TwilightCard = ({ sky }) => {
                         ]}
                     />
                     <AppText tone="muted">{NAMES[kind]}</AppText>
-                    <View style={styles.times}>
+                    <View style={[styles.times, large && styles.ownLine]}>
                         {(kind === "day"
                             ? sunLines(sky, format)
                             : bandLines(spans, sky, format)
@@ -73,8 +75,9 @@ const TwilightCard = ({ sky }) => {
 const styles = StyleSheet.create({
     row: {
         flexDirection: "row",
+        flexWrap: "wrap",
         alignItems: "center",
-        gap: space.sm,
+        columnGap: space.sm,
         paddingVertical: space.xs
     },
     swatch: {
@@ -84,8 +87,10 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderColor: colors.outline
     },
+    ownLine: { flexBasis: "100%", justifyContent: "flex-start" },
     times: {
-        flex: 1,
+        flexGrow: 1,
+        flexBasis: 0,
         flexDirection: "row",
         flexWrap: "wrap",
         justifyContent: "flex-end",

@@ -5,7 +5,7 @@ import { space } from "@/theme";
 
 const OddsRow = ({ name, cells, isHeader = false }) => (
     <View style={styles.row} accessible>
-        <AppText tone="muted" style={styles.name}>
+        <AppText tone="muted" style={styles.name} maxFontSizeMultiplier={1.4}>
             {name}
         </AppText>
         {cells.map((cell, day) => (
@@ -14,6 +14,7 @@ const OddsRow = ({ name, cells, isHeader = false }) => (
                 variant={isHeader ? "bodyMedium" : "titleSmall"}
                 tone={isHeader ? "muted" : "text"}
                 style={styles.cell}
+                maxFontSizeMultiplier={1.4}
             >
                 {cell}
             </AppText>

@@ -6,19 +6,24 @@ import { space } from "@/theme";
 
 import FadeIn from "./FadeIn";
 import SkyPicture from "./Picture/SkyPicture";
+import { FOOT_HEIGHT } from "./Picture/canvas";
 import PlaceSwitcher from "./PlaceSwitcher";
 
 const SHARE_OF_SCREEN = 0.68;
 
 /** Tonight's sky from edge to edge, with the header at its top and `children` at its foot. */
 const Hero = ({ place, verdict, children }) => {
-    const { height } = useWindowDimensions();
+    const { height, fontScale } = useWindowDimensions();
 
     return (
         <View style={[styles.hero, { minHeight: height * SHARE_OF_SCREEN }]}>
             <Staged first={0}>
                 <FadeIn>
-                    <SkyPicture place={place} verdict={verdict} />
+                    <SkyPicture
+                        place={place}
+                        verdict={verdict}
+                        footHeight={FOOT_HEIGHT * fontScale}
+                    />
                 </FadeIn>
             </Staged>
             <TabHeader>
@@ -30,7 +35,7 @@ const Hero = ({ place, verdict, children }) => {
 };
 
 const styles = StyleSheet.create({
-    hero: { justifyContent: "space-between" },
+    hero: { justifyContent: "space-between", overflow: "hidden" },
     foot: { paddingHorizontal: space.lg, paddingTop: 72, paddingBottom: space.sm }
 });
 

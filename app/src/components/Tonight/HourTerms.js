@@ -2,12 +2,14 @@ import { TERM_MAXIMA } from "@aurora/core";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
+import useLargeText from "@/hooks/useLargeText";
 import useTimeFormat from "@/hooks/useTimeFormat";
 import { colors, space } from "@/theme";
 
 /** How one hour's score adds up. */
 const HourTerms = ({ hour, isBest }) => {
     const format = useTimeFormat();
+    const large = useLargeText();
     const names = {
         aurora: hour.auroraPct === null ? "Aurora (unknown)" : "Aurora",
         sky: hour.cloudPct === null ? "Clear sky (assumed)" : "Clear sky",
@@ -22,11 +24,11 @@ const HourTerms = ({ hour, isBest }) => {
                 {isBest && ", the best hour"}
             </AppText>
             {Object.entries(TERM_MAXIMA).map(([term, most]) => (
-                <View key={term} style={styles.row}>
-                    <AppText tone="muted" style={styles.name}>
+                <View key={term} style={!large && styles.row}>
+                    <AppText tone="muted" style={!large && styles.name}>
                         {names[term]}
                     </AppText>
-                    <View style={styles.track}>
+                    <View style={[styles.track, !large && styles.middle]}>
                         <View
                             style={[
                                 styles.fill,
@@ -34,7 +36,7 @@ const HourTerms = ({ hour, isBest }) => {
                             ]}
                         />
                     </View>
-                    <AppText style={styles.points}>
+                    <AppText style={!large && styles.points}>
                         {hour.terms[term].toFixed(1)} of {most}
                     </AppText>
                 </View>
@@ -47,7 +49,8 @@ const styles = StyleSheet.create({
     terms: { gap: space.sm, paddingTop: space.md },
     row: { flexDirection: "row", alignItems: "center", gap: space.sm },
     name: { flex: 4 },
-    track: { flex: 3, height: 4, borderRadius: 2, backgroundColor: colors.line },
+    middle: { flex: 3 },
+    track: { height: 4, borderRadius: 2, backgroundColor: colors.line },
     fill: { height: 4, borderRadius: 2, backgroundColor: colors.accent },
     points: { flex: 3, textAlign: "right" }
 });

@@ -10,7 +10,7 @@ import { starPath } from "@/utils/starField";
 import AuroraCurtains from "./AuroraCurtains";
 import CloudVeil from "./CloudVeil";
 import Glow from "./Glow";
-import { HEIGHT, HORIZON, PAINTS, WIDTH } from "./canvas";
+import { FOOT_HEIGHT, HEIGHT, HORIZON, PAINTS, WIDTH } from "./canvas";
 
 const STARS = [
     { seed: 90210, count: 170, radius: 0.5, opacity: 0.55 },
@@ -26,7 +26,7 @@ const NEAR_HILLS = `M0 378q70-20 140-4t130 0t130-8V${HEIGHT}H0z`;
 const MOON = { x: 312, y: 128, radius: 19 };
 
 /** Tonight's sky as the verdict's best hour has it, darkening to the page at its foot. */
-const SkyPicture = ({ place, verdict, footHeight = 300 }) => {
+const SkyPicture = ({ place, verdict, footHeight = FOOT_HEIGHT }) => {
     const id = useId().replace(/\W/g, "");
     const best = verdict?.best;
     const bright = Boolean(verdict) && !best;

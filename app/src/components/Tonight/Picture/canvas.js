@@ -3,6 +3,9 @@ export const WIDTH = 400;
 export const HEIGHT = 580;
 export const HORIZON = 372;
 
+// The shade behind the words at its foot, in points
+export const FOOT_HEIGHT = 300;
+
 export const PAINTS = {
     zenith: "#03050d",
     darkHorizon: "#10203a",
