@@ -1,22 +1,27 @@
 import { Tabs } from "expo-router";
-import { enableScreens } from "react-native-screens";
+import { Platform } from "react-native";
 
 import ScreenError from "./ScreenError";
 import TabBar from "./TabBar";
 import TabHeader from "./TabHeader";
 import { TABS } from "./tabs";
 
-// As on a phone. A browser would otherwise keep drawing the tabs behind the one in view.
-enableScreens();
+// A phone detaches the tabs behind the one in view. A browser would keep drawing them.
+const BEHIND = Platform.select({ web: { contentVisibility: "hidden" } });
 
 // The navigator's own bar and headers draw 250 components again, twice, on every switch
 const tabBar = (props) => <TabBar {...props} />;
-const SCREEN_OPTIONS = { header: ({ options }) => <TabHeader title={options.title} /> };
+const header = ({ options }) => <TabHeader title={options.title} />;
+
+const screenOptions = ({ navigation, route }) => {
+    const { routes, index } = navigation.getState();
+    return { header, sceneStyle: routes[index].key !== route.key && BEHIND };
+};
 
 const TabsLayout = () => (
     <Tabs
         tabBar={tabBar}
-        screenOptions={SCREEN_OPTIONS}
+        screenOptions={screenOptions}
         unstable_screenErrorBoundary={ScreenError}
     >
         {TABS.map(({ name, title }) => (
