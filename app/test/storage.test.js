@@ -95,6 +95,12 @@ test("on a full disk a save fails aloud, feeds still show, and nothing is lost",
     expect(await summary()).toEqual(["Tromsø*"]);
 });
 
+test.each([0, 2000, 2001, 4500])("a list of %i rows comes back whole", async (length) => {
+    const data = Array.from({ length }, (_, i) => ({ name: `],"${i}`, value: i / 7 }));
+    await feedStore.put("list", { data, etag: null });
+    expect(await feedStore.get("list")).toEqual({ data, etag: null });
+});
+
 test("the cache drops its oldest rows to stay within its size", async () => {
     const data = "x".repeat(4e6);
     for (const key of ["a", "b", "c", "a", "d"]) await feedStore.put(key, { data });

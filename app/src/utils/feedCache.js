@@ -4,6 +4,7 @@ import env from "@/env";
 
 import { feedClient } from "./feedClient";
 import { logProblem } from "./log";
+import { pause } from "./pause";
 import { feedStore } from "./storage/feedStore";
 
 /** The one cache that screens and the background task read feeds through. */
@@ -13,5 +14,5 @@ export const feedCache = createFeedCache({
     clock: () => Date.now(),
     log: logProblem,
     origin: env.FEEDS_URL,
-    pause: () => new Promise((resolve) => setTimeout(resolve))
+    pause
 });
