@@ -6,13 +6,13 @@ import { seededRandom } from "@/utils/starField";
 import Glow from "./Glow";
 import { HORIZON, PAINTS, WIDTH } from "./canvas";
 
-const RAY_STEP = 4;
+const RAY_STEP = 6;
 
 /** The rays of one curtain, which hangs along a wave that climbs by `slope` across the sky. */
 const curtain = (seed, drop, slope) => {
     const random = seededRandom(seed);
     const phase = random() * 6;
-    return Array.from({ length: WIDTH / RAY_STEP + 1 }, (_, i) => {
+    return Array.from({ length: WIDTH / RAY_STEP + 2 }, (_, i) => {
         const x = i * RAY_STEP;
         const fold = 0.5 + 0.5 * Math.sin(x / 23 + phase) * Math.sin(x / 61 + 2 * phase);
         return {
