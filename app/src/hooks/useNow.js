@@ -1,5 +1,5 @@
 import { MINUTE } from "@aurora/core";
-import { useCallback, useState } from "react";
+import { startTransition, useCallback, useState } from "react";
 
 import { startTicker } from "@/utils/ticker";
 
@@ -11,7 +11,11 @@ const floorNow = (stepMs) => Date.now() - (Date.now() % stepMs);
 const useNow = (stepMs = MINUTE) => {
     const [now, setNow] = useState(() => floorNow(stepMs));
     useWhileFocused(
-        useCallback(() => startTicker(stepMs, () => setNow(floorNow(stepMs))), [stepMs])
+        useCallback(() => {
+            // A tick draws a whole screen again, and a tap on its tab must not wait for that
+            const tick = () => startTransition(() => setNow(floorNow(stepMs)));
+            return startTicker(stepMs, tick);
+        }, [stepMs])
     );
     return now;
 };

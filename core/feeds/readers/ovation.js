@@ -5,13 +5,14 @@ import { parseJson, parseUtc } from "../wire.js";
 const FALSE_BAND_DEG = 20;
 
 /** SWPC's OVATION grid as `{ observedAt, forecastAt, peak, cells }`, with `cells` packed. */
-export const readOvation = (text) => {
+export function* readOvation(text) {
     const reply = parseJson(text);
     const observedAt = parseUtc(reply?.["Observation Time"]);
     const forecastAt = parseUtc(reply?.["Forecast Time"]);
     if (!(observedAt <= forecastAt) || !Array.isArray(reply.coordinates)) {
         throw new Error("The reply is not an aurora grid");
     }
+    yield;
 
     // Checked by hand: a schema library takes longer over 65,160 cells than all the rest
     const rows = reply.coordinates;
@@ -43,4 +44,4 @@ export const readOvation = (text) => {
         data: { observedAt, forecastAt, peak, cells: packCells(values) },
         dropped: rows.length - kept
     };
-};
+}

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useSelector } from "react-redux";
 
+import Deferred from "@/components/Common/Deferred";
 import Screen from "@/components/Common/Screen";
 import Staged from "@/components/Common/Staged";
 import useFeeds from "@/hooks/useFeeds";
@@ -18,11 +19,13 @@ const AuroraScreen = () => {
 
     return (
         <Screen feeds={feeds} testID="aurora">
-            <Staged>
-                <KpCard feeds={feeds} readings={readings} now={now} />
-                <OvalCard feeds={feeds} now={now} />
-                <StormList feeds={feeds} readings={readings} now={now} />
-            </Staged>
+            <Deferred>
+                <Staged>
+                    <KpCard feeds={feeds} readings={readings} now={now} />
+                    <OvalCard feeds={feeds} now={now} />
+                    <StormList feeds={feeds} readings={readings} now={now} />
+                </Staged>
+            </Deferred>
         </Screen>
     );
 };

@@ -1,5 +1,5 @@
 import { DAY, HOUR } from "@aurora/core";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import Choices from "@/components/Common/Choices";
 import FeedSection from "@/components/Common/FeedSection";
@@ -47,8 +47,7 @@ const measures = (units) => [
 
 const SolarWind = ({ feeds, keys }) => {
     const [range, setRange] = useState("12 h");
-    // A new minute redraws three charts, which must not hold up a tap
-    const now = useDeferredValue(useNow());
+    const now = useNow();
     const units = useUnitFormat();
     const charts = useMemo(() => measures(units), [units]);
 

@@ -6,7 +6,7 @@ import { feedCache } from "@/utils/feedCache";
 import { feedStore } from "@/utils/storage/feedStore";
 import { showToast } from "@/utils/toast";
 
-/** Carries `{ id, entry }`: a cache entry, plus whether it is `loading`. Drawn once a frame. */
+/** Carries `{ id, entry }`: a cache entry, plus whether it is `loading`. Drawn in batches. */
 export const feedChanged = createAction("feeds/changed", prepareAutoBatched());
 
 /** Carries the id that has left the cache. */
