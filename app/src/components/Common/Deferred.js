@@ -2,7 +2,7 @@ import { useDeferredValue } from "react";
 
 /**
  * Draws changes to its children as a transition, so that a feed's arrival never holds up a tap.
- * Their props lag by a few frames, so it is not for forms.
+ * The changes wait for other transitions, so it is not for forms or for a long `Staged` screen.
  */
 const Deferred = ({ children }) => useDeferredValue(children);
 

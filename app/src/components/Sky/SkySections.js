@@ -1,7 +1,6 @@
 import { View } from "react-native";
 
 import AppText from "@/components/Common/AppText";
-import Deferred from "@/components/Common/Deferred";
 import Staged from "@/components/Common/Staged";
 import ZoneNote from "@/components/Common/ZoneNote";
 import useTonightSky from "@/hooks/useTonightSky";
@@ -18,23 +17,21 @@ const SkySections = ({ place, group, onGroupChange }) => {
     const sky = useTonightSky(place);
 
     return (
-        <Deferred>
-            <Staged first={2}>
-                <View>
-                    <AppText tone="muted" testID="sky-night">
-                        Night of {formatCalendarDate(sky.date)} · {place.name}
-                    </AppText>
-                    <ZoneNote place={place} />
-                </View>
-                <MoonCard moon={sky.moon} southern={place.lat < 0} />
-                <TwilightCard sky={sky} />
+        <Staged first={2}>
+            <View>
+                <AppText tone="muted" testID="sky-night">
+                    Night of {formatCalendarDate(sky.date)} · {place.name}
+                </AppText>
+                <ZoneNote place={place} />
+            </View>
+            <MoonCard moon={sky.moon} southern={place.lat < 0} />
+            <TwilightCard sky={sky} />
 
-                <PlanetTable planets={sky.planets} />
-                <CometList place={place} hasDarkness={sky.dark.length > 0} />
-                <PassFilter group={group} onChange={onGroupChange} />
-                <PassList key={group} place={place} group={group} />
-            </Staged>
-        </Deferred>
+            <PlanetTable planets={sky.planets} />
+            <CometList place={place} hasDarkness={sky.dark.length > 0} />
+            <PassFilter group={group} onChange={onGroupChange} />
+            <PassList key={group} place={place} group={group} />
+        </Staged>
     );
 };
 

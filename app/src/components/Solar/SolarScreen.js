@@ -1,7 +1,6 @@
 import { SOLAR_CHANNELS } from "@aurora/core";
 import { memo } from "react";
 
-import Deferred from "@/components/Common/Deferred";
 import Screen from "@/components/Common/Screen";
 import Staged from "@/components/Common/Staged";
 import useFeeds from "@/hooks/useFeeds";
@@ -39,13 +38,11 @@ const SolarScreen = () => {
     const feeds = useFeeds(CARDS.flatMap((card) => card.keys));
     return (
         <Screen testID="solar" feeds={feeds}>
-            <Deferred>
-                <Staged>
-                    {CARDS.map((card) => (
-                        <FeedCard key={card.keys[0]} {...card} feeds={feeds} />
-                    ))}
-                </Staged>
-            </Deferred>
+            <Staged>
+                {CARDS.map((card) => (
+                    <FeedCard key={card.keys[0]} {...card} feeds={feeds} />
+                ))}
+            </Staged>
         </Screen>
     );
 };
