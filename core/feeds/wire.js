@@ -2,9 +2,9 @@ import * as v from "valibot";
 
 import { resultOf } from "../resultOf.js";
 
-/** How many rows a `sliced` reader takes between pauses: about 5 ms without a JIT. */
-export const ROWS_PER_SLICE = 1000;
-const SCHEMA_ROWS_PER_SLICE = ROWS_PER_SLICE / 4;
+/** How many rows a `sliced` reader takes between pauses: under 5 ms without a JIT. */
+export const ROWS_PER_SLICE = 500;
+const SCHEMA_ROWS_PER_SLICE = ROWS_PER_SLICE / 2;
 
 // A JSON string, or a bare token that JSON does not allow
 const STRING_OR_BARE = /"(?:[^"\\]|\\.)*"|[-+]?(?:nan|infinity)/gi;

@@ -56,7 +56,7 @@ const namedPasses = (satellite, group, site) => {
 
 function* searchStarlink(satellites, site) {
     const shortlist = createShortlist();
-    for (const batch of starlinkBatches(satellites)) {
+    for (const batch of yield* starlinkBatches(satellites)) {
         const passes = [];
         for (const satellite of batch) {
             passes.push(...namedPasses(satellite, "starlink", site));

@@ -14,9 +14,13 @@ const KEPT_PER_HOUR = 5;
  * Starlinks in batches: those of one launch, split into the low, which may form a train, and the rest.
  * The lowest come first, in steps of about 60 km, and the newest first within a step.
  */
-export const starlinkBatches = (satellites) =>
-    Object.values(groupBy(satellites, "launch"))
-        .flatMap((launch) => Object.values(groupBy(launch, isLowStarlink)))
+export function* starlinkBatches(satellites) {
+    const batches = [];
+    for (const launch of Object.values(groupBy(satellites, "launch"))) {
+        yield;
+        batches.push(...Object.values(groupBy(launch, isLowStarlink)));
+    }
+    return batches
         .map((members) => ({
             members,
             depth: Math.floor(members[members.length >> 1].meanMotion * 5),
@@ -24,6 +28,7 @@ export const starlinkBatches = (satellites) =>
         }))
         .sort((a, b) => b.depth - a.depth || (a.launch < b.launch ? 1 : -1))
         .map((batch) => batch.members);
+}
 
 /**
  * A low batch's passes, with each close file of them as one: its brightest pass, with `train`
