@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useSelector } from "react-redux";
 
 import ListRow from "@/components/Common/ListRow";
@@ -9,7 +10,9 @@ import { verdictSummary } from "@/utils/verdictText";
 
 const ComingNights = ({ place, now }) => {
     const format = useTimeFormat();
-    const nights = useSelector((state) => selectComingNights(state, place, now));
+    // Two more verdicts would otherwise be worked out in the same task as tonight's
+    const feeds = useDeferredValue(useSelector((state) => state.feeds));
+    const nights = selectComingNights({ feeds }, place, now);
     if (!nights?.length) return null;
 
     return (
