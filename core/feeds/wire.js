@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { resultOf } from "../resultOf.js";
 
-/** How many rows a `sliced` reader takes between pauses: under 5 ms without a JIT. */
+/** How many rows a `sliced` reader takes between pauses: a few milliseconds without a JIT. */
 export const ROWS_PER_SLICE = 500;
 const SCHEMA_ROWS_PER_SLICE = ROWS_PER_SLICE / 2;
 
